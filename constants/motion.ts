@@ -1,0 +1,16 @@
+/** Durations in milliseconds. */
+export const DURATIONS = {
+  press: 100,
+  fade: 150,
+  overlay: 200,
+  shake: 240,
+  stamp: 280,
+  stampStagger: 80,
+  countUp: 500,
+  shimmer: 1200,
+  skeletonDelay: 150,
+  toast: 3000,
+  bannerInterval: 5000,
+} as const;
+
+export const SHEET_SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };

@@ -1,0 +1,35 @@
+import { createContext, useContext, useEffect, useId } from 'react';
+import { useStore } from 'zustand';
+
+import { createOverlayQueue } from '@/stores/overlayQueue';
+
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+export const OverlayQueueContext = createContext(createOverlayQueue());
+/** True while the app is locked, because a modal would be drawn above the lock screen. */
+export const OverlaySuspensionContext = createContext(false);
+
+/** Enters the overlay in the queue while it is open and its screen is the one on show. */
+export function useOverlayPresence(isOpen: boolean) {
+  const id = useId();
+  const queue = useContext(OverlayQueueContext);
+  const isSuspended = useContext(OverlaySuspensionContext);
+  const isScreenFocused = useIsScreenFocused();
+  const isRequested = isOpen && isScreenFocused && !isSuspended;
+
+  useEffect(() => {
+    if (!isRequested) return;
+    const { openOverlay, closeOverlay } = queue.getState();
+    openOverlay(id);
+    return () => closeOverlay(id);
+  }, [id, isRequested, queue]);
+
+  const isPresented = useStore(queue, (state) => state.presentedId === id) && !isSuspended;
+  const isLeaving = useStore(queue, (state) => state.presentedId === id && state.isLeaving);
+  return { isPresented, isLeaving };
+}
+
+/** True while a sheet or dialog covers the caller. */
+export function useIsCoveredByOverlay(): boolean {
+  return useStore(useContext(OverlayQueueContext), (state) => state.presentedId !== null);
+}

@@ -1,0 +1,3 @@
+export type FormatLanguage = 'ko' | 'en';
+
+export const LOCALES = { ko: 'ko-KR', en: 'en-US' } as const;

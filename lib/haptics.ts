@@ -1,0 +1,16 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTIC_PLAYERS = {
+  selection: () => Haptics.selectionAsync(),
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export type HapticName = keyof typeof HAPTIC_PLAYERS;
+
+export function playHaptic(name: HapticName): void {
+  void HAPTIC_PLAYERS[name]();
+}
