@@ -1,0 +1,765 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "card_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("design", sa.String(length=40), nullable=False),
+        sa.Column("card_count", sa.Integer(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_batches")),
+    )
+    op.create_table(
+        "coupon_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("valid_day_count", sa.Integer(), nullable=False),
+        sa.Column("level", sa.String(length=40), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupon_templates")),
+    )
+    op.create_index(
+        "uq_coupon_templates_level",
+        "coupon_templates",
+        ["level"],
+        unique=True,
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("description_en", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("category_en", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column("earns_reward", sa.Boolean(), nullable=False),
+        sa.Column("options", postgresql.JSONB(), nullable=False),
+        sa.Column("badge", sa.String(length=40), nullable=True),
+        sa.Column("image_name", sa.Text(), nullable=True),
+        sa.Column("tint", sa.String(length=40), nullable=False),
+        sa.Column("allergens", postgresql.JSONB(), nullable=False),
+        sa.Column("calories", sa.Integer(), nullable=True),
+        sa.Column("caffeine_mg", sa.Integer(), nullable=True),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("price >= 0", name=op.f("ck_menu_items_price_not_negative")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+    )
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("hours", postgresql.JSONB(), nullable=False),
+        sa.Column("has_drive_thru", sa.Boolean(), nullable=False),
+        sa.Column("delivery_radius_m", sa.Integer(), nullable=False),
+        sa.Column("card_excluded", sa.Boolean(), nullable=False),
+        sa.Column("open", sa.Boolean(), nullable=False),
+        sa.Column("preparation_seconds_per_unit", sa.Integer(), nullable=False),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_table(
+        "sold_out_items",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["menu_item_id"],
+            ["menu_items.id"],
+            name=op.f("fk_sold_out_items_menu_item_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_sold_out_items_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("store_id", "menu_item_id", name=op.f("pk_sold_out_items")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("photo_name", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("role", sa.String(length=40), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("level", sa.String(length=40), nullable=False),
+        sa.Column("tam_total", sa.Integer(), nullable=False),
+        sa.Column("stamp_count", sa.Integer(), nullable=False),
+        sa.Column("topup_total", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("role != 'staff' OR store_id IS NOT NULL", name=op.f("ck_users_staff_has_store")),
+        sa.CheckConstraint("stamp_count BETWEEN 0 AND 11", name=op.f("ck_users_stamp_count_range")),
+        sa.CheckConstraint("tam_total >= 0", name=op.f("ck_users_tam_total_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_users_store_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(
+        "ix_users_employees",
+        "users",
+        ["role", "store_id"],
+        unique=False,
+        postgresql_where=sa.text("role != 'member'"),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("changes", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_actor_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_actor_id_id"), "audit_entries", ["actor_id", "id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_target_id_id"), "audit_entries", ["target_id", "id"], unique=False)
+    op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("design", sa.String(length=40), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=True),
+        sa.Column("is_main", sa.Boolean(), nullable=False),
+        sa.Column("is_frozen_by_operator", sa.Boolean(), nullable=False),
+        sa.Column("balance", sa.Integer(), nullable=False),
+        sa.Column("transaction_count", sa.Integer(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
+        sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("verification_hash", sa.Text(), nullable=True),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("NOT is_main OR status = 'active'", name=op.f("ck_cards_main_card_is_active")),
+        sa.CheckConstraint("status != 'closed' OR balance = 0", name=op.f("ck_cards_closed_card_is_empty")),
+        sa.CheckConstraint("balance >= 0", name=op.f("ck_cards_balance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["card_batches.id"],
+            name=op.f("fk_cards_batch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_cards_owner_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("number", name=op.f("uq_cards_number")),
+    )
+    op.create_index(
+        "ix_cards_batch_id",
+        "cards",
+        ["batch_id"],
+        unique=False,
+        postgresql_where=sa.text("batch_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_cards_owner_id"), "cards", ["owner_id"], unique=False)
+    op.create_index(
+        "uq_cards_main_card", "cards", ["owner_id"], unique=True, postgresql_where=sa.text("is_main")
+    )
+    op.create_table(
+        "coupons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("source", sa.String(length=40), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["coupon_templates.id"],
+            name=op.f("fk_coupons_template_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coupons_user_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupons")),
+        sa.UniqueConstraint("barcode", name=op.f("uq_coupons_barcode")),
+    )
+    op.create_index(
+        "ix_coupons_expiry",
+        "coupons",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_coupons_user_id_status_id"), "coupons", ["user_id", "status", "id"], unique=False
+    )
+    op.create_table(
+        "idempotency_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state", sa.String(length=40), nullable=False),
+        sa.Column("operation", sa.Text(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("status_code", sa.Integer(), nullable=True),
+        sa.Column("body", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_keys_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_keys")),
+    )
+    op.create_index(op.f("ix_idempotency_keys_created_at"), "idempotency_keys", ["created_at"], unique=False)
+    op.create_index(
+        "ix_idempotency_keys_pending",
+        "idempotency_keys",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
+    op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("last4", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_payment_methods_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+    )
+    op.create_index(op.f("ix_payment_methods_user_id"), "payment_methods", ["user_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("method_label", sa.Text(), nullable=False),
+        sa.Column("method_last4", sa.Text(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_payments_user_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        "ix_payments_unresolved",
+        "payments",
+        ["status", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('pending', 'cancelling', 'cancellation_refused')"),
+    )
+    op.create_index(op.f("ix_payments_user_id_status"), "payments", ["user_id", "status"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("biometric_lock", sa.Boolean(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_user_sessions_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_last_used_at"), "user_sessions", ["last_used_at"], unique=False)
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "cash_outs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("account_number", sa.Text(), nullable=True),
+        sa.Column("account_holder", sa.Text(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_cash_outs_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_cash_outs_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_cash_outs_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_outs")),
+    )
+    op.create_index(op.f("ix_cash_outs_status_id"), "cash_outs", ["status", "id"], unique=False)
+    op.create_index(op.f("ix_cash_outs_user_id"), "cash_outs", ["user_id"], unique=False)
+    op.create_table(
+        "gifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("recipient_phone", sa.Text(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("claim_code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_gifts_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_gifts_card_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_gifts_recipient_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["users.id"],
+            name=op.f("fk_gifts_sender_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gifts")),
+        sa.UniqueConstraint("card_id", name=op.f("uq_gifts_card_id")),
+        sa.UniqueConstraint("claim_code", name=op.f("uq_gifts_claim_code")),
+    )
+    op.create_index(
+        "ix_gifts_expiry", "gifts", ["expires_at"], unique=False, postgresql_where=sa.text("status = 'sent'")
+    )
+    op.create_index(op.f("ix_gifts_recipient_id_id"), "gifts", ["recipient_id", "id"], unique=False)
+    op.create_index(op.f("ix_gifts_sender_id_id"), "gifts", ["sender_id", "id"], unique=False)
+    op.create_index(
+        "ix_gifts_waiting",
+        "gifts",
+        ["recipient_phone"],
+        unique=False,
+        postgresql_where=sa.text("status = 'sent'"),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mode", sa.String(length=40), nullable=False),
+        sa.Column("pickup_no", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Integer(), nullable=False),
+        sa.Column("discount", sa.Integer(), nullable=False),
+        sa.Column("coupon_id", sa.Uuid(), nullable=True),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("card_amount", sa.Integer(), nullable=False),
+        sa.Column("external_amount", sa.Integer(), nullable=False),
+        sa.Column("reward_unit_count", sa.Integer(), nullable=False),
+        sa.Column("earned_count", sa.Integer(), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "discount >= 0 AND card_amount >= 0 AND external_amount >= 0", name=op.f("ck_orders_not_negative")
+        ),
+        sa.CheckConstraint(
+            "subtotal = discount + card_amount + external_amount", name=op.f("ck_orders_sources_sum")
+        ),
+        sa.ForeignKeyConstraint(
+            ["card_id"], ["cards.id"], name=op.f("fk_orders_card_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["coupon_id"],
+            ["coupons.id"],
+            name=op.f("fk_orders_coupon_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_orders_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_orders_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), initially="DEFERRED", deferrable=True
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    op.create_index(
+        "ix_orders_open_by_user",
+        "orders",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_orders_store_id_created_at"), "orders", ["store_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_orders_user_id_id"), "orders", ["user_id", "id"], unique=False)
+    op.create_index(
+        "uq_orders_open_pickup_no",
+        "orders",
+        ["store_id", "pickup_no"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "session_sockets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_session_sockets_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_sockets")),
+    )
+    op.create_index(op.f("ix_session_sockets_session_id"), "session_sockets", ["session_id"], unique=False)
+    op.create_table(
+        "store_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Integer(), nullable=False),
+        sa.Column("discount", sa.Integer(), nullable=False),
+        sa.Column("coupon_id", sa.Uuid(), nullable=True),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("card_amount", sa.Integer(), nullable=False),
+        sa.Column("external_amount", sa.Integer(), nullable=False),
+        sa.Column("reward_unit_count", sa.Integer(), nullable=False),
+        sa.Column("earned_count", sa.Integer(), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "discount >= 0 AND card_amount >= 0 AND external_amount >= 0",
+            name=op.f("ck_store_payments_not_negative"),
+        ),
+        sa.CheckConstraint(
+            "subtotal = discount + card_amount + external_amount", name=op.f("ck_store_payments_sources_sum")
+        ),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_store_payments_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["coupon_id"],
+            ["coupons.id"],
+            name=op.f("fk_store_payments_coupon_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["users.id"],
+            name=op.f("fk_store_payments_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_store_payments_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_store_payments_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_payments")),
+    )
+    op.create_index(op.f("ix_store_payments_store_id_id"), "store_payments", ["store_id", "id"], unique=False)
+    op.create_table(
+        "card_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("balance_after", sa.Integer(), nullable=False),
+        sa.Column("source_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("store_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("gift_id", sa.Uuid(), nullable=True),
+        sa.Column("cash_out_id", sa.Uuid(), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("amount != 0", name=op.f("ck_card_transactions_amount_not_zero")),
+        sa.CheckConstraint(
+            "balance_after >= 0", name=op.f("ck_card_transactions_balance_after_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_card_transactions_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["cash_out_id"],
+            ["cash_outs.id"],
+            name=op.f("fk_card_transactions_cash_out_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["gift_id"],
+            ["gifts.id"],
+            name=op.f("fk_card_transactions_gift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_card_transactions_order_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_card_transactions_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_transaction_id"],
+            ["card_transactions.id"],
+            name=op.f("fk_card_transactions_source_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"],
+            ["users.id"],
+            name=op.f("fk_card_transactions_staff_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_card_transactions_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_payment_id"],
+            ["store_payments.id"],
+            name=op.f("fk_card_transactions_store_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_transactions")),
+        sa.UniqueConstraint(
+            "card_id", "sequence_number", name=op.f("uq_card_transactions_card_id_sequence_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_card_transactions_created_at"), "card_transactions", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_card_transactions_staff",
+        "card_transactions",
+        ["store_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("staff_id IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_card_transactions_payment",
+        "card_transactions",
+        ["payment_id", "type"],
+        unique=True,
+        postgresql_where=sa.text("payment_id IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_card_transactions_source",
+        "card_transactions",
+        ["source_transaction_id"],
+        unique=True,
+        postgresql_where=sa.text("source_transaction_id IS NOT NULL"),
+    )
+    op.create_table(
+        "reward_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("tam_change", sa.Integer(), nullable=False),
+        sa.Column("stamp_change", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("store_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("coupon_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["coupon_id"],
+            ["coupons.id"],
+            name=op.f("fk_reward_entries_coupon_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_reward_entries_order_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_payment_id"],
+            ["store_payments.id"],
+            name=op.f("fk_reward_entries_store_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_reward_entries_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reward_entries")),
+    )
+    op.create_index(op.f("ix_reward_entries_user_id_id"), "reward_entries", ["user_id", "id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_table("reward_entries")
+    op.drop_table("card_transactions")
+    op.drop_table("store_payments")
+    op.drop_table("session_sockets")
+    op.drop_table("orders")
+    op.drop_table("gifts")
+    op.drop_table("cash_outs")
+    op.drop_table("user_sessions")
+    op.drop_table("payments")
+    op.drop_table("payment_methods")
+    op.drop_table("notifications")
+    op.drop_table("idempotency_keys")
+    op.drop_table("coupons")
+    op.drop_table("cards")
+    op.drop_table("audit_entries")
+    op.drop_table("users")
+    op.drop_table("sold_out_items")
+    op.drop_table("stores")
+    op.drop_table("menu_items")
+    op.drop_table("coupon_templates")
+    op.drop_table("card_batches")
