@@ -1,0 +1,94 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCardArtwork } from '@/constants/artwork';
+import { CARD_ASPECT_RATIO } from '@/constants/layout';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
+import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+
+import AmountText from './AmountText';
+import AppText from './AppText';
+import Tag from './Tag';
+import Wordmark from './Wordmark';
+
+interface CardFaceProps {
+  design: string;
+  /** At the top left, after the tag. */
+  name?: string;
+  isMain?: boolean;
+  isFrozen?: boolean;
+  hasWordmark?: boolean;
+  /** The line above the amount. */
+  amountLabel?: string;
+  amount?: number;
+  /** The line below the amount. */
+  caption?: string;
+  /** Square bottom corners and no shadow, for a face that tops a larger card. */
+  isAttached?: boolean;
+  /** Below the amount. Text here is white and stays in the left half. */
+  children?: ReactNode;
+}
+
+function FaceText({ text, className }: { text: string | undefined; className?: string }) {
+  if (!text) return null;
+  return (
+    <AppText
+      variant="bodySmallStrong"
+      color="white"
+      numberOfLines={1}
+      maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+      className={className}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+export default function CardFace({
+  design,
+  name,
+  isMain = false,
+  isFrozen = false,
+  hasWordmark = false,
+  amountLabel,
+  amount,
+  caption,
+  isAttached = false,
+  children,
+}: CardFaceProps) {
+  const { t } = useTranslation();
+  const shadowStyle = useShadowStyle('cardFace');
+  const radiusClassName = isAttached ? 'rounded-t-card' : 'rounded-card';
+  return (
+    <View className={`w-full flex-row ${radiusClassName}`} style={!isAttached && shadowStyle}>
+      <View className={`absolute inset-0 overflow-hidden bg-feature ${radiusClassName}`}>
+        <Image
+          source={getCardArtwork(design)}
+          accessibilityLabel=""
+          contentPosition="right"
+          style={[StyleSheet.absoluteFill, { opacity: isFrozen ? 0.55 : 1 }]}
+        />
+      </View>
+      {/* The empty view sets the minimum height, so that large text can make the face taller. */}
+      <View className="w-full" style={{ aspectRatio: CARD_ASPECT_RATIO, marginRight: '-100%' }} />
+      <View className="w-full justify-between gap-2 p-5">
+        <View className="max-w-[64%] flex-row items-center gap-2">
+          {hasWordmark && <Wordmark fontSize={16} isWhite />}
+          {isMain && <Tag label={t('common.card.main')} icon="star" tone="rewardSolid" />}
+          {isFrozen && <Tag label={t('common.card.frozen')} icon="lock" tone="danger" />}
+          <FaceText text={name} className="shrink" />
+        </View>
+        <View className="items-start gap-0.5">
+          <FaceText text={amountLabel} />
+          {amount !== undefined && (
+            <AmountText amount={amount} variant="numeralMd" color="white" isAnimated />
+          )}
+          <FaceText text={caption} />
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+
+interface FieldMessageProps {
+  error?: string;
+  hint?: string;
+}
+
+/** The line under a field: its error, or else its hint. */
+export default function FieldMessage({ error, hint }: FieldMessageProps) {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  if (error) {
+    return (
+      <View role="alert" className="shrink flex-row gap-1.5">
+        <View className="pt-0.5">
+          <Icon name="alert-circle" size={14} color="danger" />
+        </View>
+        <AppText variant="bodySmallStrong" color="danger" className="shrink">
+          {error}
+        </AppText>
+      </View>
+    );
+  }
+  return hint ? (
+    <AppText variant="caption" color="textMuted">
+      {hint}
+    </AppText>
+  ) : null;
+}

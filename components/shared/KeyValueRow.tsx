@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '@/constants/colors';
+
+import AppText from './AppText';
+
+interface KeyValueRowProps {
+  label: string;
+  /** Text, or an element such as `AmountText` or `Tag`. */
+  value: ReactNode;
+  valueColor?: ColorToken;
+  /** For the total of a receipt. */
+  isEmphasized?: boolean;
+}
+
+export default function KeyValueRow({
+  label,
+  value,
+  valueColor = 'text',
+  isEmphasized = false,
+}: KeyValueRowProps) {
+  const isText = typeof value === 'string' || typeof value === 'number';
+  return (
+    <View className="min-h-8 flex-row items-center justify-between gap-4 py-1">
+      <AppText
+        variant={isEmphasized ? 'button' : 'body'}
+        color={isEmphasized ? 'text' : 'textMuted'}
+        className="max-w-[60%]"
+      >
+        {label}
+      </AppText>
+      {isText ? (
+        <AppText variant="bodyStrong" color={valueColor} className="flex-1 text-right">
+          {value}
+        </AppText>
+      ) : (
+        value
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { memo, useEffect, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { DURATIONS, SHEET_SPRING } from '@/constants/motion';
+import { useColorSchemeName } from '@/hooks/shared/useColorTokens';
+import { useOverlayPresence } from '@/hooks/shared/useOverlayQueue';
+
+import ColorSchemeScope from './ColorSchemeScope';
+import OverlayScope from './OverlayScope';
+
+interface OverlayProps {
+  isOpen: boolean;
+  /** Called by the scrim and by Android's back button. */
+  onClose: () => void;
+  accessibilityLabel: string;
+  placement: 'bottom' | 'center';
+  children: ReactNode;
+}
+
+/** Keeps the last children while `isFrozen`, so a closing overlay can lose its data at once. */
+const FreezableContent = memo(
+  function FreezableContent({ children }: { isFrozen: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+function useTransitionStyles(isLeaving: boolean, placement: OverlayProps['placement']) {
+  const isMotionReduced = useReducedMotion();
+  const isSliding = placement === 'bottom' && !isMotionReduced;
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    const fade = {
+      duration: isLeaving ? DURATIONS.overlay : DURATIONS.fade,
+      reduceMotion: ReduceMotion.Never,
+    };
+    progress.set(
+      isSliding && !isLeaving ? withSpring(1, SHEET_SPRING) : withTiming(isLeaving ? 0 : 1, fade),
+    );
+  }, [isLeaving, isSliding, progress]);
+
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: `${(1 - progress.get()) * 100}%` }],
+  }));
+  return { scrimStyle: fadeStyle, panelStyle: isSliding ? slideStyle : fadeStyle };
+}
+
+function OverlayBody({
+  isOpen,
+  isLeaving,
+  onClose,
+  placement,
+  children,
+}: OverlayProps & { isLeaving: boolean }) {
+  const { scrimStyle, panelStyle } = useTransitionStyles(isLeaving, placement);
+  return (
+    <OverlayScope toastEdge="top">
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <View className="flex-1 bg-scrim/[0.63]" />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles[placement], !isOpen && styles.inert]}>
+        {/* Every overlay has a labelled button that closes it, so a screen reader skips this. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.panel, panelStyle]} onAccessibilityEscape={onClose}>
+          <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </OverlayScope>
+  );
+}
+
+/** The modal layer under `BottomSheet` and `ConfirmDialog`. Its children exist only while shown. */
+export default function Overlay(props: OverlayProps) {
+  const scheme = useColorSchemeName();
+  const { isPresented, isLeaving } = useOverlayPresence(props.isOpen);
+  if (!isPresented) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.accessibilityLabel}
+      onRequestClose={props.onClose}
+    >
+      {/* A modal is a separate root view, which inherits neither gestures nor CSS variables. */}
+      <GestureHandlerRootView>
+        <ColorSchemeScope scheme={scheme} className="flex-1 overflow-hidden">
+          <OverlayBody {...props} isLeaving={isLeaving} />
+        </ColorSchemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  panel: { width: '100%', maxWidth: 430, flexShrink: 1, pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+});

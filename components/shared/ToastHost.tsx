@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS, SHEET_SPRING } from '@/constants/motion';
+import { useTabBarClearance } from '@/hooks/shared/useBottomPadding';
+import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+import { useIsCoveredByOverlay } from '@/hooks/shared/useOverlayQueue';
+import { playHaptic } from '@/lib/haptics';
+import { hideToast, useToastStore, type Toast } from '@/stores/toastStore';
+
+import AppText from './AppText';
+import Icon from './Icon';
+
+const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'bell' } as const;
+
+interface ToastHostProps {
+  /** Over a sheet, the toast is at the top, clear of the sheet's buttons. */
+  edge: 'top' | 'bottom';
+}
+
+function ToastView({ toast, edge }: ToastHostProps & { toast: Toast }) {
+  const { top } = useSafeAreaInsets();
+  const bottom = useTabBarClearance();
+  const shadowStyle = useShadowStyle('floating');
+  const progress = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * 16 }],
+  }));
+
+  useEffect(() => {
+    progress.set(withSpring(1, SHEET_SPRING));
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.kind === 'error') playHaptic('error');
+    const timer = setTimeout(hideToast, DURATIONS.toast * (toast.kind === 'success' ? 1 : 1.5));
+    return () => clearTimeout(timer);
+  }, [progress, toast]);
+
+  return (
+    <Animated.View
+      style={[styles.toast, edge === 'top' ? { top: top + 12 } : { bottom }, entranceStyle]}
+    >
+      <View
+        role="status"
+        className="min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"
+        style={shadowStyle}
+      >
+        <Icon name={ICONS[toast.kind]} size={18} color="onInverse" />
+        <AppText variant="buttonSmall" color="onInverse" className="flex-1">
+          {toast.message}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Draws the current toast, unless an overlay, which has a host of its own, covers this one. */
+export default function ToastHost({ edge }: ToastHostProps) {
+  const toast = useToastStore((state) => state.toast);
+  const isCovered = useIsCoveredByOverlay();
+  return toast && !isCovered ? <ToastView toast={toast} edge={edge} /> : null;
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: 20, right: 20, pointerEvents: 'none' },
+});

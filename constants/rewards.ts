@@ -1,0 +1,1 @@
+export const STAMPS_PER_COUPON = 12;
