@@ -1,0 +1,26 @@
+"""Sample data: a chain's stores and menu, and the test logins with their history."""
+
+from sqlalchemy import select
+
+from dev.seed.accounts import seed_accounts
+from dev.seed.cards import seed_cards
+from dev.seed.catalog import seed_catalog
+from dev.seed.gifts import seed_gifts
+from dev.seed.history import seed_history
+from dev.seed.notices import seed_notices
+from hanjan.extensions import db
+from hanjan.models.accounts import User
+
+
+def is_database_empty() -> bool:
+    return db.session.scalar(select(User.id).limit(1)) is None
+
+
+def seed_database() -> None:
+    seed_catalog()
+    seed_accounts()
+    seed_cards()
+    seed_history()
+    seed_gifts()
+    seed_notices()
+    db.session.commit()

@@ -1,0 +1,2 @@
+def seed_cards() -> None:
+    """Add the sample cards."""

@@ -1,0 +1,2 @@
+def seed_gifts() -> None:
+    """Add the sample gifts."""

@@ -1,0 +1,2 @@
+def seed_history() -> None:
+    """Add the sample order history and coupons."""

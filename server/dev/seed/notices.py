@@ -1,0 +1,2 @@
+def seed_notices() -> None:
+    """Add the sample notices and level benefits."""

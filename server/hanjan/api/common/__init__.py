@@ -1,0 +1,1 @@
+"""What every resource shares: access rules, base schemas, fields, errors and idempotency."""

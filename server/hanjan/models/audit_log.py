@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from hanjan.models.base import Entity, JsonObject, define_foreign_key
+
+
+class AuditEntry(Entity, kw_only=True):
+    """A write by staff or an operator. PostgreSQL refuses to update or delete it."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "actor_id", "id"), Index(None, "target_id", "id"))
+
+    actor_id: Mapped[UUID] = mapped_column(define_foreign_key("users"))
+    # `<resource>.<verb>`, such as `store.update`.
+    action: Mapped[str]
+    target_id: Mapped[UUID | None]
+    changes: Mapped[JsonObject]

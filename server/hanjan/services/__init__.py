@@ -1,0 +1,1 @@
+"""The business rules, a package per area. Services know no HTTP."""

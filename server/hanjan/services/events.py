@@ -1,0 +1,64 @@
+"""Live updates. A message only says what changed; the app refetches it."""
+
+from enum import StrEnum
+from typing import cast
+from uuid import UUID
+
+import socketio
+from flask import current_app
+
+from hanjan.services.after_commit import call_after_commit
+
+CHANGE_EVENT = "change"
+
+
+class Topic(StrEnum):
+    ORDER = "order"
+    CARD = "card"
+    RECEIPT = "receipt"
+    COUPON = "coupon"
+    REWARD = "reward"
+    GIFT = "gift"
+    NOTIFICATION = "notification"
+    USER = "user"
+    BOARD = "board"
+    STORE = "store"
+    MENU = "menu"
+    NOTICE = "notice"
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_store_room(store_id: UUID) -> str:
+    return f"store:{store_id}"
+
+
+def publish_to_user(
+    user_id: UUID, topic: Topic, target_id: UUID | None = None, status: str | None = None
+) -> None:
+    _publish(get_user_room(user_id), topic=topic, id=target_id, status=status)
+
+
+def publish_to_store_staff(store_id: UUID, target_id: UUID | None = None, status: str | None = None) -> None:
+    _publish(get_store_room(store_id), topic=Topic.BOARD, id=target_id, status=status, storeId=store_id)
+
+
+def publish_to_everyone(topic: Topic, store_id: UUID | None = None) -> None:
+    _publish(None, topic=topic, storeId=store_id)
+
+
+def close_socket(socket_id: str) -> None:
+    publisher = _get_publisher()
+    call_after_commit(lambda: publisher.disconnect(socket_id))
+
+
+def _publish(room: str | None, **fields: object) -> None:
+    message = {name: str(value) for name, value in fields.items() if value is not None}
+    publisher = _get_publisher()
+    call_after_commit(lambda: publisher.emit(CHANGE_EVENT, message, to=room))
+
+
+def _get_publisher() -> socketio.Server:
+    return cast(socketio.Server, current_app.extensions["event_publisher"])

@@ -1,0 +1,48 @@
+"""Row locks. Take them in this order, and check a row only after locking it:
+
+1. the member (two members in id order);
+2. the order, store payment, gift, cash-out or payment;
+3. cards, in id order;
+4. the store's pickup number.
+"""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+
+from hanjan.errors.common import AccountInactiveError, NotFoundError
+from hanjan.extensions import db
+from hanjan.models.accounts import User, UserStatus
+from hanjan.models.base import Entity
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
+    """Lock a row `FOR NO KEY UPDATE` and reload it, since the session may hold an older copy."""
+    row = db.session.scalar(
+        select(model)
+        .where(model.id == row_id)
+        .with_for_update(key_share=True, of=model)
+        .execution_options(populate_existing=True)
+    )
+    if row is None:
+        raise NotFoundError(model.__name__)
+    return row
+
+
+def lock_user(user_id: UUID) -> User:
+    return lock_row(User, user_id)
+
+
+def lock_active_user(user_id: UUID) -> User:
+    """Lock a member for an operation that must not overlap with the deletion of the account."""
+    user = lock_user(user_id)
+    if user.status is not UserStatus.ACTIVE:
+        raise AccountInactiveError
+    return user
+
+
+def lock_users(*user_ids: UUID) -> dict[UUID, User]:
+    return {user_id: lock_user(user_id) for user_id in sorted(set(user_ids))}

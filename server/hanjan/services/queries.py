@@ -1,0 +1,51 @@
+"""Reading one row or one page of rows."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from hanjan.errors.common import NotFoundError
+from hanjan.extensions import db
+from hanjan.models.base import Entity
+
+ItemT = TypeVar("ItemT")
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+@dataclass(frozen=True, kw_only=True)
+class PageRequest:
+    # The id of the previous page's last row.
+    cursor: UUID | None = None
+    limit: int = 20
+
+
+@dataclass(frozen=True)
+class Page(Generic[ItemT]):
+    items: Sequence[ItemT]
+    next_cursor: UUID | None = None
+
+
+def get_row(model: type[EntityT], row_id: UUID) -> EntityT:
+    row = db.session.get(model, row_id)
+    if row is None:
+        raise NotFoundError(model.__name__)
+    return row
+
+
+def fetch_page(
+    query: Select[EntityT], page: PageRequest, sort_column: InstrumentedAttribute[Any] | None = None
+) -> Page[EntityT]:
+    """Return one page of `query` in descending order of `sort_column`, or newest first without one."""
+    model = query.column_descriptions[0]["entity"]
+    sort_key = [model.id] if sort_column is None else [sort_column, model.id]
+    if page.cursor is not None:
+        cursor_key = select(*sort_key).where(model.id == page.cursor).correlate(None).scalar_subquery()
+        query = query.where(model.id < page.cursor if sort_column is None else tuple_(*sort_key) < cursor_key)
+    query = query.order_by(*(column.desc() for column in sort_key)).limit(page.limit + 1)
+    rows = db.session.scalars(query).all()
+    items = rows[: page.limit]
+    return Page(items, next_cursor=items[-1].id if len(rows) > page.limit else None)
