@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+export function PanelSection({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-1.5">
+      <Text className="text-[12px] text-[#B1AAA2]">{title}</Text>
+      <View className="flex-row flex-wrap gap-1.5">{children}</View>
+    </View>
+  );
+}
+
+export function PanelText({ children }: { children: ReactNode }) {
+  return (
+    <Text selectable className="w-full text-[13px] text-[#F5F0EA]">
+      {children}
+    </Text>
+  );
+}
+
+interface PanelButtonProps {
+  label: string;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function PanelButton({ label, isSelected = false, onPress }: PanelButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`rounded-[8px] px-3 py-2 ${isSelected ? 'bg-[#C4400F]' : 'bg-[#4D453F]'}`}
+    >
+      <Text className="text-[13px] text-[#FFF]">{label}</Text>
+    </Pressable>
+  );
+}

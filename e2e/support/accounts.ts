@@ -1,0 +1,84 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import axios from 'axios';
+
+import { createHttpClient, type HttpClient } from '@/lib/api/httpClient';
+import type { Session } from '@/stores/sessionStore';
+
+import { API_URL } from './environment';
+
+axios.defaults.proxy = false;
+
+export interface Account extends Session {
+  /** Calls the real API as this account, to arrange or check what a test does not do on screen. */
+  request: HttpClient['request'];
+}
+
+function createClient(accessToken?: string): HttpClient {
+  return createHttpClient({
+    apiUrl: API_URL,
+    getAccessToken: () => accessToken,
+    getLanguage: () => 'ko',
+    isNetworkConnected: () => true,
+    onUnauthorized() {},
+    onReachabilityChange() {},
+  });
+}
+
+function createAccount(session: Session): Account {
+  return { ...session, request: createClient(session.accessToken).request };
+}
+
+/** Calls a route of the dev server, such as `/dev/orders/advance`. */
+export async function postDevRoute<Result>(path: string, body?: object, account?: Account) {
+  const headers = account && { Authorization: `Bearer ${account.accessToken}` };
+  return (await axios.post<Result>(`${API_URL}${path}`, body, { headers })).data;
+}
+
+/** A seeded account. Tests share these, so one that changes balances uses `createMember`. */
+export async function signInAs(name: 'member' | 'friend' | 'staff' | 'operator'): Promise<Account> {
+  const identifier = `${name}@example.com`;
+  return createAccount(await postDevRoute<Session>('/dev/sessions', { identifier }));
+}
+
+export function createPhoneNumber(): string {
+  return `010${randomInt(20_000_000, 100_000_000)}`;
+}
+
+/** The one-time code in the latest fake SMS or mail to `recipient`. */
+export async function readSignInCode(recipient: string): Promise<string> {
+  const { data } = await axios.get<{ items: { body: string }[] }>(`${API_URL}/dev/messages`, {
+    params: { recipient },
+  });
+  const code = data.items[0]?.body.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`The outbox has no code for ${recipient}.`);
+  return code;
+}
+
+/** Signs up a member who has no cards. */
+export async function createMember({
+  identifier = createPhoneNumber(),
+  nickname = '새회원',
+} = {}): Promise<Account> {
+  const { request } = createClient();
+  await request('POST /auth/code', { body: { identifier } });
+  const code = await readSignInCode(identifier);
+  const body = { identifier, code, nickname, hasAcceptedTerms: true };
+  return createAccount(await request('POST /auth/verify', { body }));
+}
+
+export function addPaymentMethod(
+  account: Account,
+  behavior: 'approve' | 'decline' | 'timeout' = 'approve',
+) {
+  return postDevRoute<{ id: string }>('/dev/payment-methods', { behavior }, account);
+}
+
+/** Adds a payment method that approves, and buys a mobile card with it. */
+export async function buyCard(account: Account, amount = 50_000) {
+  const { id: paymentMethodId } = await addPaymentMethod(account);
+  return account.request('POST /cards/mobile', {
+    body: { design: 'moon-jar', amount, paymentMethodId },
+    idempotencyKey: randomUUID(),
+  });
+}

@@ -1,0 +1,11 @@
+import { createContext, use } from 'react';
+
+import type { AppRuntime } from '@/stores/createAppRuntime';
+
+export const AppRuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useAppRuntime(): AppRuntime {
+  const runtime = use(AppRuntimeContext);
+  if (!runtime) throw new Error('useAppRuntime must be called inside <App>.');
+  return runtime;
+}

@@ -1,0 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { invalidateTopics } from '@/lib/api/queryClient';
+
+import { useAppRuntime } from './useAppRuntime';
+import { useIsPushConnected } from './useConnection';
+import { useCurrentUser } from './useCurrentUser';
+import { useSessionStore } from './useSessionStore';
+import { useStaffStoreId } from './useStaffStoreId';
+
+/** Keeps the push connection open, and refetches what its messages say has changed. */
+export function useLiveUpdates(): void {
+  const { services, connectionStore } = useAppRuntime();
+  const { push } = services;
+  const queryClient = useQueryClient();
+  const accessToken = useSessionStore((state) => state.session?.accessToken);
+  const isNetworkConnected = useStore(connectionStore, (state) => state.isNetworkConnected);
+
+  useEffect(
+    () => push.onMessage(({ topic }) => void invalidateTopics(queryClient, [topic])),
+    [push, queryClient],
+  );
+
+  useEffect(() => {
+    if (!accessToken || !isNetworkConnected) return;
+    const unsubscribe = push.onConnectionChange((isPushConnected) => {
+      connectionStore.setState({ isPushConnected });
+      // Messages sent while disconnected are lost. A disconnect may mean a revoked session or a
+      // changed role, which a request for the user reveals.
+      void queryClient.invalidateQueries(
+        {
+          predicate: ({ meta }) =>
+            isPushConnected ? Boolean(meta?.topics) : Boolean(meta?.topics?.includes('user')),
+        },
+        { cancelRefetch: false },
+      );
+    });
+    const disconnect = push.register(accessToken);
+    return () => {
+      unsubscribe();
+      disconnect();
+      connectionStore.setState({ isPushConnected: false });
+    };
+  }, [push, queryClient, connectionStore, accessToken, isNetworkConnected]);
+
+  useOperatorStoreSubscription();
+}
+
+function useOperatorStoreSubscription(): void {
+  const { push } = useAppRuntime().services;
+  const isOperator = useCurrentUser().role === 'operator';
+  const storeId = useStaffStoreId();
+  const isPushConnected = useIsPushConnected();
+
+  useEffect(() => {
+    if (isOperator && storeId && isPushConnected) push.subscribeStore(storeId);
+  }, [push, isOperator, storeId, isPushConnected]);
+}

@@ -1,0 +1,16 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+require('react-native-reanimated').setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Timers of charts and animations would otherwise fire after the test file has ended.
+jest.useFakeTimers();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 3_000 });

@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export function createAdminApi(http: HttpClient) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export function createCouponsApi(http: HttpClient) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export function createGiftsApi(http: HttpClient) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HttpClient } from './httpClient';
+
+export function createOrdersApi(http: HttpClient) {
+  return {};
+}

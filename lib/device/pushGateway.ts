@@ -1,0 +1,79 @@
+import { io, type Socket } from 'socket.io-client';
+
+export type ChangeTopic =
+  | 'order'
+  | 'card'
+  | 'receipt'
+  | 'coupon'
+  | 'reward'
+  | 'gift'
+  | 'notification'
+  | 'user'
+  | 'board'
+  | 'store'
+  | 'menu'
+  | 'notice';
+
+/** Says only what changed; the app refetches the data. */
+export interface ChangeMessage {
+  topic: ChangeTopic;
+  id?: string;
+  status?: string;
+  storeId?: string;
+}
+
+export interface PushGateway {
+  /** Connects as the session of `token`. The returned function disconnects. */
+  register(token: string): () => void;
+  onMessage(handler: (message: ChangeMessage) => void): () => void;
+  onConnectionChange(handler: (isConnected: boolean) => void): () => void;
+  /** Receives the `board` messages of `storeId` until the connection ends. Operators only. */
+  subscribeStore(storeId: string): void;
+}
+
+const REJECTED_RECONNECT_DELAY_MS = 5_000;
+
+type ChangeSocket = Socket<
+  { change: (message: ChangeMessage) => void },
+  { subscribe_store: (payload: { storeId: string }) => void }
+>;
+
+export function createSocketPushGateway(apiUrl: string): PushGateway {
+  const socket: ChangeSocket = io(apiUrl, {
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+  });
+  return {
+    register: (token) => connectSession(socket, token),
+    onMessage(handler) {
+      socket.on('change', handler);
+      return () => socket.off('change', handler);
+    },
+    onConnectionChange(handler) {
+      const reportState = () => handler(socket.connected);
+      socket.on('connect', reportState).on('disconnect', reportState);
+      return () => socket.off('connect', reportState).off('disconnect', reportState);
+    },
+    subscribeStore: (storeId) => socket.emit('subscribe_store', { storeId }),
+  };
+}
+
+function connectSession(socket: ChangeSocket, token: string): () => void {
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  // Socket.IO does not reconnect after the server closed or refused the connection, which also
+  // happens to a valid session: on a role change, or while the database is down.
+  function scheduleReconnect() {
+    if (socket.active) return;
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(() => socket.connect(), REJECTED_RECONNECT_DELAY_MS);
+  }
+
+  socket.auth = { token };
+  socket.on('disconnect', scheduleReconnect).on('connect_error', scheduleReconnect).connect();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.off('disconnect', scheduleReconnect).off('connect_error', scheduleReconnect);
+    socket.disconnect();
+  };
+}

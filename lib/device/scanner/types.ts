@@ -1,0 +1,3 @@
+export interface ScannerViewProps {
+  onScan: (barcode: string) => void;
+}

@@ -1,0 +1,3 @@
+import { RootStack } from '@/navigation/RootStack';
+
+export const accountScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+import { RootStack } from '@/navigation/RootStack';
+
+export const counterScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,9 @@
+export type AccountRoutes = {
+  Notices: undefined;
+  NoticeDetail: { noticeId: string };
+  NotificationInbox: undefined;
+  Membership: undefined;
+  /** Adds or replaces the member's phone number or e-mail address, then goes back. */
+  ChangeIdentifier: { kind: 'phone' | 'email' };
+  ConsoleStorePicker: undefined;
+};

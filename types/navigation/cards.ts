@@ -1,0 +1,7 @@
+export type CardsRoutes = {
+  CardDetail: { cardId: string };
+  Topup: { cardId: string; amount?: number };
+  BuyCard: undefined;
+  RegisterCard: undefined;
+  PaymentMethods: undefined;
+};

@@ -1,0 +1,5 @@
+export type CatalogRoutes = {
+  Stores: undefined;
+  Menu: undefined;
+  ItemOptions: { menuItemId: string };
+};

@@ -1,0 +1,1 @@
+export type CounterRoutes = Record<never, never>;

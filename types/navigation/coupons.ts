@@ -1,0 +1,3 @@
+export type CouponsRoutes = {
+  Coupons: { couponId?: string } | undefined;
+};

@@ -1,0 +1,1 @@
+export type EditorsRoutes = Record<never, never>;

@@ -1,0 +1,5 @@
+export type GiftsRoutes = {
+  GiftCompose: { cardId?: string } | undefined;
+  GiftClaim: { claimCode: string };
+  GiftList: undefined;
+};

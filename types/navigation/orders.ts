@@ -1,0 +1,5 @@
+export type OrdersRoutes = {
+  Checkout: undefined;
+  OrderStatus: { orderId: string };
+  OrderHistory: undefined;
+};
