@@ -1,0 +1,1 @@
+"""The ledger's invariants. Each is one query for the rows that break it, so it sees one snapshot."""
