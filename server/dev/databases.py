@@ -1,8 +1,23 @@
 """Creating and dropping the PostgreSQL databases of development, tests and benchmarks."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
+
+
+@contextmanager
+def use_temporary_database(database_url: str, purpose: str) -> Iterator[str]:
+    """Yield the URL of a new, empty database on the server of `database_url`."""
+    temporary_url = replace_database_name(database_url, f"hanjan_{purpose}_{uuid4().hex[:8]}")
+    create_database_if_missing(temporary_url)
+    try:
+        yield temporary_url
+    finally:
+        drop_database(temporary_url)
 
 
 def create_database_if_missing(database_url: str) -> None:

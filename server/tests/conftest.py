@@ -1,13 +1,11 @@
 import logging
-import os
 from dataclasses import replace
-from uuid import uuid4
 
 import flask_migrate
 import pytest
 
 from dev.app import create_app
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.databases import get_database_name, use_temporary_database
 from dev.fakes import create_fake_gateways
 from dev.redis_keys import delete_redis_keys
 from dev.settings import DATABASE_URL, DEV_CONFIG
@@ -21,11 +19,9 @@ from tests.support.database import reset_database
 @pytest.fixture(scope="session")
 def config():
     """A database of this process's own, limits on Redis, and tasks that run as soon as they are sent."""
-    name = f"hanjan_test_{os.getpid()}_{uuid4().hex[:6]}"
-    database_url = replace_database_name(DATABASE_URL, name)
-    create_database_if_missing(database_url)
-    yield replace(DEV_CONFIG, database_url=database_url, broker_url=None, redis_key_prefix=name)
-    drop_database(database_url)
+    with use_temporary_database(DATABASE_URL, "test") as database_url:
+        key_prefix = get_database_name(database_url)
+        yield replace(DEV_CONFIG, database_url=database_url, broker_url=None, redis_key_prefix=key_prefix)
 
 
 @pytest.fixture(scope="session")
