@@ -10,6 +10,7 @@ export const DURATIONS = {
   shimmer: 1200,
   skeletonDelay: 150,
   toast: 3000,
+  longToast: 5000,
   bannerInterval: 5000,
 } as const;
 

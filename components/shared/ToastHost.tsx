@@ -3,11 +3,10 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS, SHEET_SPRING } from '@/constants/motion';
+import { SHEET_SPRING } from '@/constants/motion';
 import { useTabBarClearance } from '@/hooks/shared/useBottomPadding';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
 import { useIsCoveredByOverlay } from '@/hooks/shared/useOverlayQueue';
-import { playHaptic } from '@/lib/haptics';
 import { hideToast, useToastStore, type Toast } from '@/stores/toastStore';
 
 import AppText from './AppText';
@@ -33,8 +32,7 @@ function ToastView({ toast, edge }: ToastHostProps & { toast: Toast }) {
   useEffect(() => {
     progress.set(withSpring(1, SHEET_SPRING));
     AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.kind === 'error') playHaptic('error');
-    const timer = setTimeout(hideToast, DURATIONS.toast * (toast.kind === 'success' ? 1 : 1.5));
+    const timer = setTimeout(hideToast, toast.expiresAt - Date.now());
     return () => clearTimeout(timer);
   }, [progress, toast]);
 
