@@ -1,7 +1,7 @@
-import type { FONT_SOURCES } from './fonts';
+import type { FontFamily } from './fonts';
 
 interface TextVariantStyle {
-  fontFamily: keyof typeof FONT_SOURCES;
+  fontFamily: FontFamily;
   fontSize: number;
   lineHeight: number;
   letterSpacing: number;
@@ -9,7 +9,7 @@ interface TextVariantStyle {
 }
 
 function createTextStyle(
-  fontFamily: TextVariantStyle['fontFamily'],
+  fontFamily: FontFamily,
   fontSize: number,
   lineHeight: number,
   letterSpacing = 0,

@@ -1,8 +1,11 @@
 import '@/lib/i18n';
 
+import Feather from '@expo/vector-icons/Feather';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AmountEntry, Button, CodeInput, Stepper, TextField } from '..';
+
+beforeAll(Feather.loadFont);
 
 test('a button ignores presses while its action is pending', () => {
   const onPress = jest.fn(() => new Promise(() => {}));

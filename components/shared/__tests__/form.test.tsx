@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ApiRequestError } from '@/lib/api/errors';
@@ -5,8 +6,10 @@ import { i18n } from '@/lib/i18n';
 
 import { showSubmitError, useAppForm } from '..';
 
+beforeAll(Feather.loadFont);
+
 const INVALID_NAME_ERROR = new ApiRequestError({
-  code: 'VALIDATION_FAILED',
+  code: 'INVALID_INPUT',
   message: 'The request is invalid.',
   details: { fields: { 'options.0.name': ['Shorter than minimum length 1.'] } },
 });

@@ -1,5 +1,6 @@
 import '@/lib/i18n';
 
+import Feather from '@expo/vector-icons/Feather';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
@@ -9,6 +10,8 @@ import { DURATIONS } from '@/constants/motion';
 import { showToast } from '@/stores/toastStore';
 
 import { BottomSheet, OverlayScope } from '..';
+
+beforeAll(Feather.loadFont);
 
 function createScope(children: ReactNode, isSuspended = false) {
   return (
