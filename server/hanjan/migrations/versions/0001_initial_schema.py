@@ -40,6 +40,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("archived_at IS NULL"),
     )
     op.create_table(
+        "daily_summaries",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("store_payment_count", sa.BigInteger(), nullable=False),
+        sa.Column("card_amount", sa.BigInteger(), nullable=False),
+        sa.Column("payment_method_amount", sa.BigInteger(), nullable=False),
+        sa.Column("till_amount", sa.BigInteger(), nullable=False),
+        sa.Column("discount_amount", sa.BigInteger(), nullable=False),
+        sa.Column("coupon_count", sa.BigInteger(), nullable=False),
+        sa.Column("refund_count", sa.BigInteger(), nullable=False),
+        sa.Column("refund_amount", sa.BigInteger(), nullable=False),
+        sa.Column("topup_count", sa.BigInteger(), nullable=False),
+        sa.Column("topup_amount", sa.BigInteger(), nullable=False),
+        sa.Column("balance_change", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("day", name=op.f("pk_daily_summaries")),
+    )
+    op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -60,7 +77,9 @@ def upgrade() -> None:
         sa.Column("calories", sa.Integer(), nullable=True),
         sa.Column("caffeine_mg", sa.Integer(), nullable=True),
         sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("sold_out_revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint("price >= 0", name=op.f("ck_menu_items_price_not_negative")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
@@ -82,7 +101,34 @@ def upgrade() -> None:
         sa.Column("preparation_seconds_per_unit", sa.Integer(), nullable=False),
         sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+        sa.UniqueConstraint("name", name=op.f("uq_stores_name")),
+    )
+    op.create_table(
+        "daily_store_summaries",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("order_count", sa.BigInteger(), nullable=False),
+        sa.Column("store_payment_count", sa.BigInteger(), nullable=False),
+        sa.Column("card_amount", sa.BigInteger(), nullable=False),
+        sa.Column("payment_method_amount", sa.BigInteger(), nullable=False),
+        sa.Column("till_amount", sa.BigInteger(), nullable=False),
+        sa.Column("discount_amount", sa.BigInteger(), nullable=False),
+        sa.Column("coupon_count", sa.BigInteger(), nullable=False),
+        sa.Column("refund_count", sa.BigInteger(), nullable=False),
+        sa.Column("refund_amount", sa.BigInteger(), nullable=False),
+        sa.Column("topup_count", sa.BigInteger(), nullable=False),
+        sa.Column("topup_amount", sa.BigInteger(), nullable=False),
+        sa.Column("balance_change", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_daily_store_summaries_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("day", "store_id", name=op.f("pk_daily_store_summaries")),
     )
     op.create_table(
         "sold_out_items",
@@ -199,6 +245,47 @@ def upgrade() -> None:
     op.create_index(op.f("ix_cards_owner_id"), "cards", ["owner_id"], unique=False)
     op.create_index(
         "uq_cards_main_card", "cards", ["owner_id"], unique=True, postgresql_where=sa.text("is_main")
+    )
+    op.create_table(
+        "coupon_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("valid_day_count", sa.Integer(), nullable=False),
+        sa.Column("audience", sa.String(length=40), nullable=False),
+        sa.Column("level", sa.String(length=40), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("issued_count", sa.Integer(), nullable=False),
+        sa.Column("last_recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("progressed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["coupon_templates.id"],
+            name=op.f("fk_coupon_events_template_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_coupon_events_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupon_events")),
+    )
+    op.create_index(
+        "ix_coupon_events_running",
+        "coupon_events",
+        ["progressed_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'running'"),
     )
     op.create_table(
         "coupons",
@@ -336,6 +423,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_user_id_status"), "payments", ["user_id", "status"], unique=False)
     op.create_table(
+        "saved_addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_saved_addresses_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_addresses")),
+        sa.UniqueConstraint("user_id", "address", name=op.f("uq_saved_addresses_user_id_address")),
+    )
+    op.create_table(
+        "saved_plates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_saved_plates_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_plates")),
+        sa.UniqueConstraint("user_id", "plate", name=op.f("uq_saved_plates_user_id_plate")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -393,6 +516,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
         sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("design", sa.String(length=40), nullable=False),
         sa.Column("amount", sa.Integer(), nullable=False),
         sa.Column("recipient_phone", sa.Text(), nullable=True),
         sa.Column("message", sa.Text(), nullable=False),
@@ -427,24 +551,34 @@ def upgrade() -> None:
         "ix_gifts_expiry", "gifts", ["expires_at"], unique=False, postgresql_where=sa.text("status = 'sent'")
     )
     op.create_index(op.f("ix_gifts_recipient_id_id"), "gifts", ["recipient_id", "id"], unique=False)
+    op.create_index(op.f("ix_gifts_recipient_phone"), "gifts", ["recipient_phone"], unique=False)
     op.create_index(op.f("ix_gifts_sender_id_id"), "gifts", ["sender_id", "id"], unique=False)
-    op.create_index(
-        "ix_gifts_waiting",
-        "gifts",
-        ["recipient_phone"],
-        unique=False,
-        postgresql_where=sa.text("status = 'sent'"),
-    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("store_name", sa.Text(), nullable=False),
         sa.Column("mode", sa.String(length=40), nullable=False),
+        sa.Column("pickup_date", sa.Date(), nullable=False),
         sa.Column("pickup_no", sa.Integer(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
         sa.Column("status", sa.String(length=40), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("plate", sa.Text(), nullable=True),
+        sa.Column("delivery_address", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dispatched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("timeout_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_timed_out", sa.Boolean(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("items", postgresql.JSONB(), nullable=False),
         sa.Column("subtotal", sa.Integer(), nullable=False),
@@ -455,7 +589,11 @@ def upgrade() -> None:
         sa.Column("external_amount", sa.Integer(), nullable=False),
         sa.Column("reward_unit_count", sa.Integer(), nullable=False),
         sa.Column("earned_count", sa.Integer(), nullable=False),
+        sa.Column("no_earn_reason", sa.String(length=40), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (timeout_at IS NOT NULL)", name=op.f("ck_orders_open_order_has_timeout")
+        ),
         sa.CheckConstraint(
             "discount >= 0 AND card_amount >= 0 AND external_amount >= 0", name=op.f("ck_orders_not_negative")
         ),
@@ -490,7 +628,11 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), initially="DEFERRED", deferrable=True
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "store_id", "pickup_date", "pickup_no", name=op.f("uq_orders_store_id_pickup_date_pickup_no")
+        ),
     )
+    op.create_index(op.f("ix_orders_created_at"), "orders", ["created_at"], unique=False)
     op.create_index(
         "ix_orders_open_by_user",
         "orders",
@@ -498,7 +640,21 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
-    op.create_index(op.f("ix_orders_store_id_created_at"), "orders", ["store_id", "created_at"], unique=False)
+    op.create_index(
+        op.f("ix_orders_refunded_at"),
+        "orders",
+        ["refunded_at"],
+        unique=False,
+        postgresql_where=sa.text("refunded_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_orders_store_id_closed_at"), "orders", ["store_id", "closed_at"], unique=False)
+    op.create_index(
+        "ix_orders_timeout",
+        "orders",
+        ["timeout_at"],
+        unique=False,
+        postgresql_where=sa.text("timeout_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_orders_user_id_id"), "orders", ["user_id", "id"], unique=False)
     op.create_index(
         "uq_orders_open_pickup_no",
@@ -507,6 +663,39 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
+    op.create_table(
+        "payment_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("barcode_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reserved_store_id", sa.Uuid(), nullable=True),
+        sa.Column("is_topup_used", sa.Boolean(), nullable=False),
+        sa.Column("is_payment_used", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_payment_codes_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reserved_store_id"],
+            ["stores.id"],
+            name=op.f("fk_payment_codes_reserved_store_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_codes")),
+    )
+    op.create_index(
+        op.f("ix_payment_codes_card_id_barcode_hash"),
+        "payment_codes",
+        ["card_id", "barcode_hash"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payment_codes_expires_at"), "payment_codes", ["expires_at"], unique=False)
     op.create_table(
         "session_sockets",
         sa.Column("id", sa.Text(), nullable=False),
@@ -538,6 +727,7 @@ def upgrade() -> None:
         sa.Column("external_amount", sa.Integer(), nullable=False),
         sa.Column("reward_unit_count", sa.Integer(), nullable=False),
         sa.Column("earned_count", sa.Integer(), nullable=False),
+        sa.Column("no_earn_reason", sa.String(length=40), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "discount >= 0 AND card_amount >= 0 AND external_amount >= 0",
@@ -582,6 +772,14 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_store_payments")),
+    )
+    op.create_index(op.f("ix_store_payments_created_at"), "store_payments", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_store_payments_refunded_at"),
+        "store_payments",
+        ["refunded_at"],
+        unique=False,
+        postgresql_where=sa.text("refunded_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_store_payments_store_id_id"), "store_payments", ["store_id", "id"], unique=False)
     op.create_table(
@@ -746,20 +944,26 @@ def downgrade() -> None:
     op.drop_table("card_transactions")
     op.drop_table("store_payments")
     op.drop_table("session_sockets")
+    op.drop_table("payment_codes")
     op.drop_table("orders")
     op.drop_table("gifts")
     op.drop_table("cash_outs")
     op.drop_table("user_sessions")
+    op.drop_table("saved_plates")
+    op.drop_table("saved_addresses")
     op.drop_table("payments")
     op.drop_table("payment_methods")
     op.drop_table("notifications")
     op.drop_table("idempotency_keys")
     op.drop_table("coupons")
+    op.drop_table("coupon_events")
     op.drop_table("cards")
     op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_table("sold_out_items")
+    op.drop_table("daily_store_summaries")
     op.drop_table("stores")
     op.drop_table("menu_items")
+    op.drop_table("daily_summaries")
     op.drop_table("coupon_templates")
     op.drop_table("card_batches")
