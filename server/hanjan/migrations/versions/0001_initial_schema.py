@@ -716,6 +716,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("balance_after", sa.Integer(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("items", postgresql.JSONB(), nullable=False),
