@@ -14,3 +14,5 @@ class StorePayment(Sale, kw_only=True):
     __table_args__ = (*define_sale_constraints(), Index(None, "store_id", "id"))
 
     staff_id: Mapped[UUID] = mapped_column(define_foreign_key("users"))
+    # The card's balance on the receipt. None when a coupon was redeemed alone.
+    balance_after: Mapped[int | None] = mapped_column(default=None)
