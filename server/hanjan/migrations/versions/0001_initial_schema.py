@@ -215,6 +215,8 @@ def upgrade() -> None:
         sa.Column("is_frozen_by_operator", sa.Boolean(), nullable=False),
         sa.Column("balance", sa.Integer(), nullable=False),
         sa.Column("transaction_count", sa.Integer(), nullable=False),
+        sa.Column("last_debit_sequence_number", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("batch_id", sa.Uuid(), nullable=True),
         sa.Column("pin_hash", sa.Text(), nullable=True),
         sa.Column("verification_hash", sa.Text(), nullable=True),
@@ -381,6 +383,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False)
     op.create_table(
+        "payment_method_registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_payment_method_registrations_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_method_registrations")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_payment_method_registrations_user_id")),
+    )
+    op.create_table(
         "payment_methods",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -478,6 +495,98 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_sessions_last_used_at"), "user_sessions", ["last_used_at"], unique=False)
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "auto_topup_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("mode", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_auto_topup_runs_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_auto_topup_runs_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auto_topup_runs")),
+    )
+    op.create_index(
+        op.f("ix_auto_topup_runs_user_id_started_at"),
+        "auto_topup_runs",
+        ["user_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_auto_topup_runs_unresolved",
+        "auto_topup_runs",
+        ["card_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'charging')"),
+    )
+    op.create_table(
+        "auto_topups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("mode", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("payment_method_id", sa.Text(), nullable=True),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("threshold", sa.Integer(), nullable=True),
+        sa.Column("day_of_month", sa.Integer(), nullable=True),
+        sa.Column("next_run_date", sa.Date(), nullable=True),
+        sa.Column("last_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fail_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(mode = 'monthly') = (day_of_month IS NOT NULL)", name=op.f("ck_auto_topups_day_matches_mode")
+        ),
+        sa.CheckConstraint(
+            "(mode = 'threshold') = (threshold IS NOT NULL)",
+            name=op.f("ck_auto_topups_threshold_matches_mode"),
+        ),
+        sa.CheckConstraint(
+            "NOT enabled OR payment_method_id IS NOT NULL",
+            name=op.f("ck_auto_topups_enabled_has_payment_method"),
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_auto_topups_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["card_id"],
+            ["cards.id"],
+            name=op.f("fk_auto_topups_card_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_auto_topups_payment_method_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auto_topups")),
+        sa.UniqueConstraint("card_id", name=op.f("uq_auto_topups_card_id")),
+    )
+    op.create_index(
+        "ix_auto_topups_due",
+        "auto_topups",
+        ["next_run_date"],
+        unique=False,
+        postgresql_where=sa.text("next_run_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_auto_topups_payment_method_id"), "auto_topups", ["payment_method_id"], unique=False
+    )
     op.create_table(
         "cash_outs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -949,11 +1058,14 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_table("gifts")
     op.drop_table("cash_outs")
+    op.drop_table("auto_topups")
+    op.drop_table("auto_topup_runs")
     op.drop_table("user_sessions")
     op.drop_table("saved_plates")
     op.drop_table("saved_addresses")
     op.drop_table("payments")
     op.drop_table("payment_methods")
+    op.drop_table("payment_method_registrations")
     op.drop_table("notifications")
     op.drop_table("idempotency_keys")
     op.drop_table("coupons")
