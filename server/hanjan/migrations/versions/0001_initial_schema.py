@@ -57,6 +57,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("day", name=op.f("pk_daily_summaries")),
     )
     op.create_table(
+        "discarded_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_discarded_images")),
+    )
+    op.create_table(
+        "failed_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_failed_attempts")),
+    )
+    op.create_index(
+        op.f("ix_failed_attempts_key_hash_expires_at"),
+        "failed_attempts",
+        ["key_hash", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "level_benefits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("level", sa.String(length=40), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("text_en", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_level_benefits")),
+    )
+    op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -84,6 +114,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
     op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("is_featured", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(
+        "ix_notices_featured",
+        "notices",
+        ["published_at"],
+        unique=False,
+        postgresql_where=sa.text("is_featured"),
+    )
+    op.create_index(op.f("ix_notices_published_at_id"), "notices", ["published_at", "id"], unique=False)
+    op.create_table(
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -104,6 +155,19 @@ def upgrade() -> None:
         sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
         sa.UniqueConstraint("name", name=op.f("uq_stores_name")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_identifier_hash"), "verification_codes", ["identifier_hash"], unique=False
     )
     op.create_table(
         "daily_store_summaries",
@@ -165,6 +229,8 @@ def upgrade() -> None:
         sa.Column("tam_total", sa.Integer(), nullable=False),
         sa.Column("stamp_count", sa.Integer(), nullable=False),
         sa.Column("topup_total", sa.BigInteger(), nullable=False),
+        sa.Column("notifications_enabled", sa.Boolean(), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("role != 'staff' OR store_id IS NOT NULL", name=op.f("ck_users_staff_has_store")),
         sa.CheckConstraint("stamp_count BETWEEN 0 AND 11", name=op.f("ck_users_stamp_count_range")),
         sa.CheckConstraint("tam_total >= 0", name=op.f("ck_users_tam_total_not_negative")),
@@ -354,6 +420,19 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_table(
+        "known_devices",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_known_devices_user_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("user_id", "device_id", name=op.f("pk_known_devices")),
     )
     op.create_table(
         "notifications",
@@ -808,6 +887,7 @@ def upgrade() -> None:
     op.create_table(
         "session_sockets",
         sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
@@ -1067,6 +1147,7 @@ def downgrade() -> None:
     op.drop_table("payment_methods")
     op.drop_table("payment_method_registrations")
     op.drop_table("notifications")
+    op.drop_table("known_devices")
     op.drop_table("idempotency_keys")
     op.drop_table("coupons")
     op.drop_table("coupon_events")
@@ -1075,8 +1156,13 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sold_out_items")
     op.drop_table("daily_store_summaries")
+    op.drop_table("verification_codes")
     op.drop_table("stores")
+    op.drop_table("notices")
     op.drop_table("menu_items")
+    op.drop_table("level_benefits")
+    op.drop_table("failed_attempts")
+    op.drop_table("discarded_images")
     op.drop_table("daily_summaries")
     op.drop_table("coupon_templates")
     op.drop_table("card_batches")
