@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import ThemeProvider from '@/components/shared/ThemeProvider';
+import { ThemeProvider } from '@/components/shared';
 import { AppRuntimeContext } from '@/hooks/app/useAppRuntime';
 import { useAppStartup } from '@/hooks/app/useAppStartup';
 import type { AppConfig } from '@/lib/config';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import FloatingTabBar from '@/components/shared/FloatingTabBar';
+import { FloatingTabBar } from '@/components/shared';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import MyPageScreen from '@/screens/account/MyPageScreen';
 import CardListScreen from '@/screens/cards/CardListScreen';

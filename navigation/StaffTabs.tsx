@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConsoleStoreGate from '@/components/app/ConsoleStoreGate';
-import FloatingTabBar from '@/components/shared/FloatingTabBar';
+import { FloatingTabBar } from '@/components/shared';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { useStaffStoreId } from '@/hooks/app/useStaffStoreId';
 import MyPageScreen from '@/screens/account/MyPageScreen';

@@ -9,8 +9,6 @@ export const SESSION_STORAGE_KEY = 'session';
 export interface Session {
   accessToken: string;
   user: User;
-  /** Stored with the token, because the iOS keychain outlives the app's other storage. */
-  isLockEnabled?: boolean;
 }
 
 export interface SessionState {

@@ -44,6 +44,7 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
   const messages = createEmitter<ChangeMessage>();
   const pushConnection = createEmitter<boolean>();
   const notificationPresses = createEmitter<string>();
+  const uncaughtErrors = createEmitter<unknown>();
   const secureStorage = createMemoryStorage();
   const storage = createMemoryStorage();
   let isConnected = true;
@@ -61,6 +62,7 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
       getDeviceInfo: createResolvedMock({ deviceId: 'device-1', deviceName: 'Test phone' }),
       openSettings: createResolvedMock(undefined),
       protectSnapshot: createResolvedMock(undefined),
+      onUncaughtError: uncaughtErrors.subscribe,
       ...overrides.system,
     },
     appState: { subscribe: appState.subscribe, isSystemUiOpen: () => false, ...overrides.appState },
@@ -126,10 +128,8 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
       ...overrides.keepAwake,
     },
     push: {
-      register: jest.fn(() => {
-        pushConnection.emit(true);
-        return () => {};
-      }),
+      register: jest.fn(() => pushConnection.emit(true)),
+      unregister: jest.fn(),
       onMessage: messages.subscribe,
       onConnectionChange: pushConnection.subscribe,
       subscribeStore: jest.fn(),
@@ -144,6 +144,7 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
     emitChange: (message: ChangeMessage) => act(async () => messages.emit(message)),
     setPushConnected: (value: boolean) => act(async () => pushConnection.emit(value)),
     setAppState: (status: AppStateStatus) => act(async () => appState.emit(status)),
+    raiseUncaughtError: (error: unknown) => act(async () => uncaughtErrors.emit(error)),
     openLink: (url: string) => act(async () => links.emit(url)),
     pressNotification: (orderId: string) => act(async () => notificationPresses.emit(orderId)),
     setNetworkConnected(value: boolean) {

@@ -49,6 +49,11 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       openSettings: async () =>
         showBanner({ title: 'Settings', body: 'Change the permission in the dev panel.' }),
       protectSnapshot: doNothing,
+      onUncaughtError(listener) {
+        const handleError = (event: ErrorEvent) => listener(event.error);
+        window.addEventListener('error', handleError);
+        return () => window.removeEventListener('error', handleError);
+      },
     },
     appState: appStateService,
     network: { subscribe: subscribeToConnection },

@@ -24,7 +24,7 @@ export function useLiveUpdates(): void {
   );
 
   useEffect(() => {
-    if (!accessToken || !isNetworkConnected) return;
+    if (!isNetworkConnected) return;
     const unsubscribe = push.onConnectionChange((isPushConnected) => {
       connectionStore.setState({ isPushConnected });
       // Messages sent while disconnected are lost. A disconnect may mean a revoked session or a
@@ -37,13 +37,16 @@ export function useLiveUpdates(): void {
         { cancelRefetch: false },
       );
     });
-    const disconnect = push.register(accessToken);
     return () => {
       unsubscribe();
-      disconnect();
+      push.unregister();
       connectionStore.setState({ isPushConnected: false });
     };
-  }, [push, queryClient, connectionStore, accessToken, isNetworkConnected]);
+  }, [push, queryClient, connectionStore, isNetworkConnected]);
+
+  useEffect(() => {
+    if (accessToken && isNetworkConnected) push.register(accessToken);
+  }, [push, accessToken, isNetworkConnected]);
 
   useOperatorStoreSubscription();
 }

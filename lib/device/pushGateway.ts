@@ -23,15 +23,16 @@ export interface ChangeMessage {
 }
 
 export interface PushGateway {
-  /** Connects as the session of `token`. The returned function disconnects. */
-  register(token: string): () => void;
+  /** Connects as the session of `token`. An open connection keeps it for its next reconnect. */
+  register(token: string): void;
+  unregister(): void;
   onMessage(handler: (message: ChangeMessage) => void): () => void;
   onConnectionChange(handler: (isConnected: boolean) => void): () => void;
   /** Receives the `board` messages of `storeId` until the connection ends. Operators only. */
   subscribeStore(storeId: string): void;
 }
 
-const REJECTED_RECONNECT_DELAY_MS = 5_000;
+const RECONNECT_DELAY_MS = 5_000;
 
 type ChangeSocket = Socket<
   { change: (message: ChangeMessage) => void },
@@ -44,8 +45,25 @@ export function createSocketPushGateway(apiUrl: string): PushGateway {
     autoConnect: false,
     forceNew: true,
   });
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // Socket.IO does not reconnect after the server closed or refused the connection, which also
+  // happens to a valid session: on a role change, or while the database is down.
+  function scheduleReconnect() {
+    clearTimeout(reconnectTimer);
+    if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+  }
+  socket.on('disconnect', scheduleReconnect).on('connect_error', scheduleReconnect);
+
   return {
-    register: (token) => connectSession(socket, token),
+    register(token) {
+      socket.auth = { token };
+      if (!socket.active) socket.connect();
+    },
+    unregister() {
+      socket.disconnect();
+      clearTimeout(reconnectTimer);
+    },
     onMessage(handler) {
       socket.on('change', handler);
       return () => socket.off('change', handler);
@@ -56,24 +74,5 @@ export function createSocketPushGateway(apiUrl: string): PushGateway {
       return () => socket.off('connect', reportState).off('disconnect', reportState);
     },
     subscribeStore: (storeId) => socket.emit('subscribe_store', { storeId }),
-  };
-}
-
-function connectSession(socket: ChangeSocket, token: string): () => void {
-  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
-  // Socket.IO does not reconnect after the server closed or refused the connection, which also
-  // happens to a valid session: on a role change, or while the database is down.
-  function scheduleReconnect() {
-    if (socket.active) return;
-    clearTimeout(reconnectTimer);
-    reconnectTimer = setTimeout(() => socket.connect(), REJECTED_RECONNECT_DELAY_MS);
-  }
-
-  socket.auth = { token };
-  socket.on('disconnect', scheduleReconnect).on('connect_error', scheduleReconnect).connect();
-  return () => {
-    clearTimeout(reconnectTimer);
-    socket.off('disconnect', scheduleReconnect).off('connect_error', scheduleReconnect);
-    socket.disconnect();
   };
 }

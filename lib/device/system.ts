@@ -27,5 +27,13 @@ export function createSystemService(): DeviceServices['system'] {
       Platform.OS === 'android'
         ? ScreenCapture.preventScreenCaptureAsync()
         : ScreenCapture.enableAppSwitcherProtectionAsync(1),
+    onUncaughtError(listener) {
+      const defaultHandler = ErrorUtils.getGlobalHandler();
+      ErrorUtils.setGlobalHandler((error, isFatal) => {
+        listener(error);
+        defaultHandler(error, isFatal);
+      });
+      return () => ErrorUtils.setGlobalHandler(defaultHandler);
+    },
   };
 }

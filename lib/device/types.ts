@@ -67,6 +67,7 @@ export interface DeviceServices {
     openSettings(): Promise<void>;
     /** Keeps the app's content out of the app switcher's snapshot. */
     protectSnapshot(): Promise<void>;
+    onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
   };
   appState: {
     subscribe(listener: (status: AppStateStatus) => void): Unsubscribe;

@@ -10,6 +10,7 @@ import coupons from './coupons.json';
 import editors from './editors.json';
 import gifts from './gifts.json';
 import home from './home.json';
+import legal from './legal.json';
 import orders from './orders.json';
 import staff from './staff.json';
 
@@ -25,6 +26,7 @@ export const en: typeof ko = {
   editors,
   gifts,
   home,
+  legal,
   orders,
   staff,
   apiErrors: {

@@ -9,6 +9,7 @@ import coupons from './coupons.json';
 import editors from './editors.json';
 import gifts from './gifts.json';
 import home from './home.json';
+import legal from './legal.json';
 import orders from './orders.json';
 import staff from './staff.json';
 
@@ -24,6 +25,7 @@ export const ko = {
   editors,
   gifts,
   home,
+  legal,
   orders,
   staff,
   apiErrors: {
