@@ -13,9 +13,11 @@ def upgrade() -> None:
         "card_batches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
         sa.Column("design", sa.String(length=40), nullable=False),
         sa.Column("card_count", sa.Integer(), nullable=False),
         sa.Column("secret", sa.Text(), nullable=True),
+        sa.Column("exported_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_card_batches")),
     )
@@ -254,6 +256,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=False),
         sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("resource", sa.Text(), nullable=False),
         sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("changes", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -265,8 +268,22 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
-    op.create_index(op.f("ix_audit_entries_actor_id_id"), "audit_entries", ["actor_id", "id"], unique=False)
-    op.create_index(op.f("ix_audit_entries_target_id_id"), "audit_entries", ["target_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_actor_id_created_at"),
+        "audit_entries",
+        ["actor_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_resource_created_at"),
+        "audit_entries",
+        ["resource", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False)
     op.create_table(
         "cards",
         sa.Column("id", sa.Uuid(), nullable=False),
