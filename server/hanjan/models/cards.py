@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hanjan.models.base import Entity, define_foreign_key, define_partial_index
+from hanjan.models.stores import Store
 
 
 class CardKind(StrEnum):
@@ -52,6 +53,10 @@ class Card(Entity, kw_only=True):
     is_frozen_by_operator: Mapped[bool] = mapped_column(default=False)
     balance: Mapped[int] = mapped_column(default=0)
     transaction_count: Mapped[int] = mapped_column(default=0)
+    # 0 while the card is unused. A cancelled top-up undoes a credit, so it does not count as a debit.
+    last_debit_sequence_number: Mapped[int] = mapped_column(default=0, server_default="0")
+    # When the card was last bought, registered, claimed or unfrozen.
+    activated_at: Mapped[datetime | None] = mapped_column(default=None)
     # Physical cards only: the print batch, and keyed hashes of the PIN digest and the printed barcode.
     batch_id: Mapped[UUID | None] = mapped_column(define_foreign_key("card_batches"), default=None)
     pin_hash: Mapped[str | None] = mapped_column(default=None)
@@ -111,3 +116,5 @@ class CardTransaction(Entity, kw_only=True):
     cash_out_id: Mapped[UUID | None] = mapped_column(define_foreign_key("cash_outs"), default=None)
     store_id: Mapped[UUID | None] = mapped_column(define_foreign_key("stores"), default=None)
     staff_id: Mapped[UUID | None] = mapped_column(define_foreign_key("users"), default=None)
+
+    store: Mapped[Store | None] = relationship(init=False, viewonly=True)

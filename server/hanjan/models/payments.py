@@ -64,3 +64,11 @@ class Payment(Entity, kw_only=True):
     method_last4: Mapped[str]
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
     applied_at: Mapped[datetime | None] = mapped_column(default=None)
+
+
+class PaymentMethodRegistration(Entity, kw_only=True):
+    """A visit to the gateway's page. Only the member who started it can collect its token."""
+
+    __tablename__ = "payment_method_registrations"
+
+    user_id: Mapped[UUID] = mapped_column(define_foreign_key("users"), unique=True)

@@ -4,28 +4,52 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from hanjan.clock import get_current_time
 from hanjan.errors.cards import CardClosedError, CardFrozenError
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
 from hanjan.models.cards import Card, CardDesign, CardKind, CardStatus
 from hanjan.services.cards.numbers import generate_card_number
 from hanjan.services.events import Topic, publish_to_user
-from hanjan.services.locks import lock_row
+from hanjan.services.locks import lock_row, lock_user
+from hanjan.services.queries import get_row
+
+
+def get_owned_card(user_id: UUID, card_id: UUID) -> Card:
+    return _require_owner(get_row(Card, card_id), user_id)
 
 
 def lock_owned_card(user_id: UUID, card_id: UUID) -> Card:
+    return _require_owner(lock_row(Card, card_id), user_id)
+
+
+def lock_card_and_owner(card_id: UUID) -> Card:
+    """Take both locks in order, for a caller that starts from the card."""
+    owner_id = get_row(Card, card_id).owner_id
+    if owner_id is not None:
+        lock_user(owner_id)
     card = lock_row(Card, card_id)
-    if card.owner_id != user_id:
-        raise NotFoundError(Card.__name__)
+    if card.owner_id is not None and owner_id is None:
+        # It was registered between the two reads. An owner never changes after that.
+        lock_user(card.owner_id)
     return card
+
+
+def lock_open_cards(user_id: UUID) -> list[Card]:
+    card_ids = select(Card.id).where(Card.owner_id == user_id, Card.status != CardStatus.CLOSED)
+    return [lock_row(Card, card_id) for card_id in db.session.scalars(card_ids.order_by(Card.id)).all()]
+
+
+def require_open_card(card: Card) -> None:
+    if card.status is CardStatus.CLOSED:
+        raise CardClosedError
 
 
 def require_usable_card(card: Card) -> None:
     """Check that the card can pay and be topped up."""
     if card.status is CardStatus.FROZEN:
         raise CardFrozenError
-    if card.status is CardStatus.CLOSED:
-        raise CardClosedError
+    require_open_card(card)
 
 
 def find_main_card(user_id: UUID) -> Card | None:
@@ -45,6 +69,7 @@ def activate_card(card: Card, owner_id: UUID) -> None:
     card.is_main = find_main_card(owner_id) is None or card.is_main
     card.owner_id = owner_id
     card.status = CardStatus.ACTIVE
+    card.activated_at = get_current_time()
     publish_to_user(owner_id, Topic.CARD, card.id)
 
 
@@ -71,3 +96,9 @@ def lock_refund_card(card_id: UUID) -> Card:
     new_card = create_mobile_card(card.design)
     activate_card(new_card, card.owner_id)
     return new_card
+
+
+def _require_owner(card: Card, user_id: UUID) -> Card:
+    if card.owner_id != user_id:
+        raise NotFoundError(Card.__name__)
+    return card
