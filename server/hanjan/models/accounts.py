@@ -47,6 +47,10 @@ class User(Entity, kw_only=True):
     tam_total: Mapped[int] = mapped_column(default=0)
     stamp_count: Mapped[int] = mapped_column(default=0)
     topup_total: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Whether the app raises device notifications. The inbox keeps them either way.
+    notifications_enabled: Mapped[bool] = mapped_column(default=True)
+    # Consent to the terms, the privacy notice and being 14 or older. None for a command-line operator.
+    terms_accepted_at: Mapped[datetime | None] = mapped_column(default=None)
 
 
 class UserSession(Entity, kw_only=True):
@@ -69,6 +73,27 @@ class SessionSocket(Base, kw_only=True):
     __tablename__ = "session_sockets"
 
     id: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(default_factory=get_current_time)
     session_id: Mapped[UUID] = mapped_column(
         define_foreign_key("user_sessions", ondelete="CASCADE"), index=True
     )
+
+
+class KnownDevice(Base, kw_only=True):
+    """A device that the member has signed in on. It outlives sign-out, so a return is not reported as new."""
+
+    __tablename__ = "known_devices"
+
+    user_id: Mapped[UUID] = mapped_column(define_foreign_key("users"), primary_key=True)
+    device_id: Mapped[str] = mapped_column(primary_key=True)
+
+
+class VerificationCode(Entity, kw_only=True):
+    """A code sent to a phone or mailbox. Both are stored as keyed hashes."""
+
+    __tablename__ = "verification_codes"
+
+    identifier_hash: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    wrong_attempt_count: Mapped[int] = mapped_column(default=0)

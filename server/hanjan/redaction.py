@@ -1,0 +1,22 @@
+"""Removes personal data and credentials from text that goes to the log."""
+
+import re
+
+# The first alternative that matches wins, so a UUID is kept although it can look like a number.
+SENSITIVE_TEXT = re.compile(
+    r"""
+    (?P<uuid>\b[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}\b)
+    | eyJ[\w.-]+                                         # access token
+    | [\w.+-]{1,64}(?:@|%40)[\w-]+(?:\.[\w-]+)+          # e-mail address
+    | (?:(?<=/g/)|(?<=/gifts/))[\w-]{21}(?![\w-])        # gift claim code
+    | (?<=://)[^\s/@]{1,200}(?=@)                        # user and password of a URL
+    | \b[0-9a-f]{64}\b                                   # PIN digest
+    | \+?\d{2,4}(?:[ .-]\d{3,4}){2,3}                    # phone or card number in groups
+    | (?<!\d:)(?<!\d)\+?\d{6,}                           # code, PIN or number, but no line:column
+    """,
+    re.VERBOSE | re.ASCII,
+)
+
+
+def redact_text(text: str) -> str:
+    return SENSITIVE_TEXT.sub(lambda match: match["uuid"] or "[redacted]", text)

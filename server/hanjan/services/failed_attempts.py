@@ -1,0 +1,70 @@
+"""Limits on guessing codes and PINs. The counts are in the database, so losing Redis does not reset them."""
+
+import math
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+
+from hanjan.clock import get_current_time
+from hanjan.errors.common import RateLimitedError
+from hanjan.extensions import db
+from hanjan.models.failed_attempts import FailedAttempt
+from hanjan.services.credentials import hash_credential
+
+
+@dataclass(frozen=True)
+class FailureLimit:
+    # What is counted, such as `pin:card:<number>`. Only its keyed hash is stored.
+    key: str
+    max_failure_count: int
+    window: timedelta
+
+
+@contextmanager
+def limit_failures(*limits: FailureLimit) -> Iterator[None]:
+    """Run a block that checks a credential, and count a failure against each limit if the block raises.
+
+    Raises `RateLimitedError` instead if a limit is reached. The attempt is committed before the block
+    runs, so that concurrent guesses count each other. Entering and leaving both commit: write and lock
+    only after the block.
+    """
+    attempts = {
+        limit: FailedAttempt(
+            key_hash=hash_credential(limit.key), expires_at=get_current_time() + limit.window
+        )
+        for limit in limits
+    }
+    db.session.add_all(attempts.values())
+    db.session.commit()
+    wait_seconds = max(_get_wait_seconds(limit, attempt) for limit, attempt in attempts.items())
+    if not wait_seconds:
+        yield
+    attempt_ids = [attempt.id for attempt in attempts.values()]
+    db.session.execute(delete(FailedAttempt).where(FailedAttempt.id.in_(attempt_ids)))
+    db.session.commit()
+    if wait_seconds:
+        raise RateLimitedError(wait_seconds)
+
+
+def purge_expired_attempts() -> None:
+    db.session.execute(delete(FailedAttempt).where(FailedAttempt.expires_at <= get_current_time()))
+
+
+def _get_wait_seconds(limit: FailureLimit, attempt: FailedAttempt) -> int:
+    """Return the time until fewer than `max_failure_count` other attempts remain, or 0 if so already."""
+    current_time = get_current_time()
+    blocked_until = db.session.scalar(
+        select(FailedAttempt.expires_at)
+        .where(
+            FailedAttempt.key_hash == attempt.key_hash,
+            FailedAttempt.expires_at > current_time,
+            FailedAttempt.id != attempt.id,
+        )
+        .order_by(FailedAttempt.expires_at.desc())
+        .offset(limit.max_failure_count - 1)
+        .limit(1)
+    )
+    return math.ceil((blocked_until - current_time).total_seconds()) if blocked_until else 0
