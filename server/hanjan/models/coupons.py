@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hanjan.clock import get_current_time
 from hanjan.models.accounts import Level
 from hanjan.models.base import Entity, define_foreign_key, define_partial_index
 
@@ -46,6 +47,10 @@ class CouponTemplate(Entity, kw_only=True):
     level: Mapped[Level | None] = mapped_column(default=None)
     archived_at: Mapped[datetime | None] = mapped_column(default=None)
 
+    @property
+    def is_stamp_template(self) -> bool:
+        return self.id == STAMP_TEMPLATE_ID
+
 
 class Coupon(Entity, kw_only=True):
     """Holds a copy of the template's terms, so that editing the template does not change it."""
@@ -68,3 +73,9 @@ class Coupon(Entity, kw_only=True):
     status: Mapped[CouponStatus] = mapped_column(default=CouponStatus.ACTIVE)
     used_at: Mapped[datetime | None] = mapped_column(default=None)
     reminded_at: Mapped[datetime | None] = mapped_column(default=None)
+
+    @property
+    def current_status(self) -> CouponStatus:
+        """A coupon expires at `expires_at`, not when the expiry job reaches its row."""
+        is_overdue = self.status is CouponStatus.ACTIVE and self.expires_at <= get_current_time()
+        return CouponStatus.EXPIRED if is_overdue else self.status

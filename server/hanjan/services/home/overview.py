@@ -1,0 +1,70 @@
+"""All that Home shows. It is the app's most frequent request, so related reads share a query."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import defer
+
+from hanjan.extensions import db
+from hanjan.models.accounts import User
+from hanjan.models.cards import Card
+from hanjan.models.coupons import Coupon
+from hanjan.models.gifts import Gift
+from hanjan.models.menu import MenuItem
+from hanjan.models.notices import Notice
+from hanjan.models.notifications import Notification
+from hanjan.models.orders import Order
+from hanjan.services.gifts.queries import list_waiting_gifts
+from hanjan.services.notices.reading import list_featured_notices
+from hanjan.services.orders.history import list_current_orders
+from hanjan.services.rewards.coupons import match_active_coupons
+
+MAX_RECOMMENDATION_COUNT = 6
+RECOMMENDATIONS_QUERY = (
+    select(MenuItem)
+    .where(MenuItem.badge.is_not(None), MenuItem.archived_at.is_(None))
+    .order_by(MenuItem.sort_order, MenuItem.id)
+    .limit(MAX_RECOMMENDATION_COUNT)
+    .options(defer(MenuItem.options))
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class HomeOverview:
+    user: User
+    main_card: Card | None
+    coupon_count: int
+    unread_notification_count: int
+    open_orders: Sequence[Order]
+    last_order: Order | None
+    waiting_gifts: Sequence[Gift]
+    featured_notices: Sequence[Notice]
+    recommendations: Sequence[MenuItem]
+
+
+def get_home_overview(user: User) -> HomeOverview:
+    main_card, coupon_count, unread_count = _get_main_card_and_counts(user)
+    orders = list_current_orders(user.id)
+    return HomeOverview(
+        user=user,
+        main_card=main_card,
+        coupon_count=coupon_count,
+        unread_notification_count=unread_count,
+        open_orders=[order for order in orders if order.closed_at is None],
+        last_order=next((order for order in orders if order.closed_at is not None), None),
+        waiting_gifts=list_waiting_gifts(user),
+        featured_notices=list_featured_notices(),
+        recommendations=db.session.scalars(RECOMMENDATIONS_QUERY).all(),
+    )
+
+
+def _get_main_card_and_counts(user: User) -> tuple[Card | None, int, int]:
+    coupon_count = select(func.count()).where(Coupon.user_id == user.id, match_active_coupons())
+    unread_count = select(func.count()).where(Notification.user_id == user.id, Notification.read_at.is_(None))
+    query = (
+        select(Card, coupon_count.scalar_subquery(), unread_count.scalar_subquery())
+        .outerjoin_from(User, Card, (Card.owner_id == User.id) & Card.is_main)
+        .where(User.id == user.id)
+    )
+    return db.session.execute(query).one()
