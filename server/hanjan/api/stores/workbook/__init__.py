@@ -1,0 +1,1 @@
+"""The stores workbook: its columns, and reading and writing its rows."""
