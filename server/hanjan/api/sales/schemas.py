@@ -26,8 +26,11 @@ def validate_unit_count(lines: Sequence[LineRequest]) -> None:
 
 
 def define_lines_field(**kwargs: Any) -> fields.List[Any]:
-    validators = [validate.Length(min=1, max=MAX_UNIT_COUNT), validate_unit_count]
-    return fields.List(fields.Nested(LineRequestSchema), validate=validators, **kwargs)
+    return fields.List(
+        fields.Nested(LineRequestSchema),
+        validate=[validate.Length(min=1, max=MAX_UNIT_COUNT), validate_unit_count],
+        **kwargs,
+    )
 
 
 class SaleLineSchema(ResponseSchema):

@@ -20,13 +20,14 @@ from hanjan.services.sales.paying import pay_sale
 def place_order(user_id: UUID, request: OrderRequest) -> Order:
     request = _select_mode_details(request, lock_active_user(user_id))
     checkout = _lock_checkout(user_id, request)
-    if checkout.external_amount == 0 or request.payment_method_id is None:
+    payment_method_id = request.payment_method_id
+    if checkout.external_amount == 0 or payment_method_id is None:
         return _create_order(user_id, request, checkout, payment_id=None)
 
     # With both the total and the card's share fixed, the external share cannot change during the charge.
     request = replace(request, card_amount=checkout.card_amount)
     with charge_payment_method(
-        user_id, request.payment_method_id, checkout.external_amount, PaymentPurpose.ORDER
+        user_id, payment_method_id, checkout.external_amount, PaymentPurpose.ORDER
     ) as payment:
         return _create_order(user_id, request, _lock_checkout(user_id, request), payment_id=payment.id)
 
