@@ -11,17 +11,6 @@ class DailyGiftLimitExceededError(ApplicationError):
         )
 
 
-class CardNotGiftableError(ApplicationError):
-    code = "CARD_NOT_GIFTABLE"
-
-    def __init__(self, *, min_amount: int, max_amount: int) -> None:
-        super().__init__(
-            f"Only a mobile card with no debit and a balance of {min_amount} to {max_amount} can be gifted.",
-            min_amount=min_amount,
-            max_amount=max_amount,
-        )
-
-
 class GiftToSelfError(ApplicationError):
     code = "GIFT_TO_SELF"
 

@@ -36,11 +36,11 @@ class CardNotSoldError(ApplicationError):
         super().__init__("The physical card has not been sold; its first top-up sells it.")
 
 
-class CardOwnerChangedError(ApplicationError):
-    code = "CARD_OWNER_CHANGED"
+class CouponOwnerMismatchError(ApplicationError):
+    code = "COUPON_OWNER_MISMATCH"
 
     def __init__(self) -> None:
-        super().__init__("The card was registered during the request; send it again.")
+        super().__init__("The coupon and the card belong to different members.")
 
 
 class PaymentAlreadyRefundedError(ApplicationError):

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 
@@ -31,15 +32,9 @@ def limit_failures(*limits: FailureLimit) -> Iterator[None]:
     runs, so that concurrent guesses count each other. Entering and leaving both commit: write and lock
     only after the block.
     """
-    attempts = {
-        limit: FailedAttempt(
-            key_hash=hash_credential(limit.key), expires_at=get_current_time() + limit.window
-        )
-        for limit in limits
-    }
-    db.session.add_all(attempts.values())
+    attempts = {limit: record_failure(limit) for limit in limits}
     db.session.commit()
-    wait_seconds = max(_get_wait_seconds(limit, attempt) for limit, attempt in attempts.items())
+    wait_seconds = max(_get_wait_seconds(limit, attempt.id) for limit, attempt in attempts.items())
     if not wait_seconds:
         yield
     attempt_ids = [attempt.id for attempt in attempts.values()]
@@ -49,19 +44,31 @@ def limit_failures(*limits: FailureLimit) -> Iterator[None]:
         raise RateLimitedError(wait_seconds)
 
 
+def require_below_limit(limit: FailureLimit) -> None:
+    """With `record_failure`, for a caller that cannot commit first and serializes guesses with a lock."""
+    if wait_seconds := _get_wait_seconds(limit):
+        raise RateLimitedError(wait_seconds)
+
+
+def record_failure(limit: FailureLimit) -> FailedAttempt:
+    attempt = FailedAttempt(key_hash=hash_credential(limit.key), expires_at=get_current_time() + limit.window)
+    db.session.add(attempt)
+    return attempt
+
+
 def purge_expired_attempts() -> None:
     db.session.execute(delete(FailedAttempt).where(FailedAttempt.expires_at <= get_current_time()))
 
 
-def _get_wait_seconds(limit: FailureLimit, attempt: FailedAttempt) -> int:
+def _get_wait_seconds(limit: FailureLimit, own_attempt_id: UUID | None = None) -> int:
     """Return the time until fewer than `max_failure_count` other attempts remain, or 0 if so already."""
     current_time = get_current_time()
     blocked_until = db.session.scalar(
         select(FailedAttempt.expires_at)
         .where(
-            FailedAttempt.key_hash == attempt.key_hash,
+            FailedAttempt.key_hash == hash_credential(limit.key),
             FailedAttempt.expires_at > current_time,
-            FailedAttempt.id != attempt.id,
+            FailedAttempt.id != own_attempt_id,
         )
         .order_by(FailedAttempt.expires_at.desc())
         .offset(limit.max_failure_count - 1)

@@ -1,13 +1,41 @@
-from marshmallow import fields
+from typing import Any
+
+from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from hanjan.api.common.fields import MobileNumber, PaymentMethodId, Text, TopupAmount
-from hanjan.api.common.schemas import RequestSchema, ResponseSchema
+from hanjan.api.common.schemas import CamelCaseSchema, ResponseSchema
 from hanjan.casing import to_camel_case
 from hanjan.models.cards import CardDesign
 from hanjan.models.gifts import GiftStatus
 from hanjan.services.cards.limits import MIN_NEW_CARD_AMOUNT
 from hanjan.services.gifts.claim_codes import get_claim_url
 from hanjan.services.gifts.queries import GiftViewer
+from hanjan.services.gifts.sending import MAX_MESSAGE_LENGTH, CardGiftRequest, GiftPurchaseRequest
+
+PURCHASE_FIELD_NAMES = ("design", "amount", "payment_method_id")
+
+
+class GiftRequestSchema(CamelCaseSchema):
+    recipient_phone = MobileNumber(required=True)
+    message = Text(max_length=MAX_MESSAGE_LENGTH)
+    card_id = fields.UUID(metadata={"description": "Replaces design, amount and paymentMethodId."})
+    design = fields.Enum(CardDesign, by_value=True)
+    amount = TopupAmount(minimum=MIN_NEW_CARD_AMOUNT)
+    payment_method_id = PaymentMethodId()
+
+    @validates_schema
+    def validate_pay_source(self, data: dict[str, Any], **_kwargs: Any) -> None:
+        has_card = "card_id" in data
+        message = "Not allowed with cardId." if has_card else "Required without cardId."
+        errors = {
+            to_camel_case(name): [message] for name in PURCHASE_FIELD_NAMES if (name in data) == has_card
+        }
+        if errors:
+            raise ValidationError(errors)
+
+    @post_load
+    def create_request(self, data: dict[str, Any], **_kwargs: Any) -> CardGiftRequest | GiftPurchaseRequest:
+        return CardGiftRequest(**data) if "card_id" in data else GiftPurchaseRequest(**data)
 
 
 class GiftSchema(ResponseSchema):

@@ -72,6 +72,8 @@ def refund_expired_gift(gift_id: UUID) -> None:
 def publish_gift_change(gift: Gift) -> UUID | None:
     """Tell both sides. Return the id of the member who has the recipient's number, if there is one."""
     publish_to_user(gift.sender_id, Topic.GIFT, gift.id, status=gift.status)
+    if gift.recipient_phone is None:
+        return None
     addressee_id = db.session.scalar(select(User.id).where(User.phone == gift.recipient_phone))
     if addressee_id is not None:
         publish_to_user(addressee_id, Topic.GIFT, gift.id, status=gift.status)

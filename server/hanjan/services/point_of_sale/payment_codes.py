@@ -7,14 +7,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from hanjan.clock import get_current_time
-from hanjan.errors.common import NotFoundError
 from hanjan.errors.point_of_sale import BarcodeExpiredError, BarcodeReservedError, BarcodeUsedError
 from hanjan.extensions import db
-from hanjan.models.cards import Card
 from hanjan.models.payment_codes import PaymentCode
-from hanjan.services.cards.ownership import require_usable_card
+from hanjan.services.cards.ownership import get_owned_card, require_usable_card
 from hanjan.services.credentials import generate_digits, hash_credential
-from hanjan.services.queries import get_row
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(seconds=60)
@@ -31,9 +28,7 @@ class PaymentBarcode:
 
 def issue_barcode(user_id: UUID, card_id: UUID) -> PaymentBarcode:
     """Earlier codes stay valid, so that the app's renewal cannot void one that staff are handling."""
-    card = get_row(Card, card_id)
-    if card.owner_id != user_id:
-        raise NotFoundError(Card.__name__)
+    card = get_owned_card(user_id, card_id)
     require_usable_card(card)
     barcode = card.number + generate_digits(CODE_LENGTH)
     expires_at = get_current_time() + CODE_LIFETIME
