@@ -6,6 +6,7 @@ import re
 SENSITIVE_TEXT = re.compile(
     r"""
     (?P<uuid>\b[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}\b)
+    | (?<=DETAIL:).+                                     # PostgreSQL's copy of a row's values
     | eyJ[\w.-]+                                         # access token
     | [\w.+-]{1,64}(?:@|%40)[\w-]+(?:\.[\w-]+)+          # e-mail address
     | (?:(?<=/g/)|(?<=/gifts/))[\w-]{21}(?![\w-])        # gift claim code

@@ -24,7 +24,18 @@ DELETE_IMAGE_TASK = "images.delete"
 
 
 def store_image(upload: IO[bytes], *, max_side_pixels: int) -> str:
-    """Store `upload` as an upright WebP with its transparency and no metadata, and return its name."""
+    """Store `upload` under a new unguessable name, and return that name."""
+    name = generate_image_name()
+    get_gateways().files.save(name, normalize_image(upload, max_side_pixels))
+    return name
+
+
+def generate_image_name() -> str:
+    return f"{secrets.token_hex(16)}.webp"
+
+
+def normalize_image(upload: IO[bytes], max_side_pixels: int) -> bytes:
+    """Return `upload` as an upright WebP with its transparency and no metadata."""
     content = upload.read(MAX_IMAGE_BYTES + 1)
     if len(content) > MAX_IMAGE_BYTES:
         raise ImageTooLargeError(max_bytes=MAX_IMAGE_BYTES, max_pixel_count=MAX_PIXEL_COUNT)
@@ -36,9 +47,7 @@ def store_image(upload: IO[bytes], *, max_side_pixels: int) -> str:
         raise UnsupportedImageError from error
     encoded_image = io.BytesIO()
     image.save(encoded_image, "WEBP", quality=85)
-    name = f"{secrets.token_hex(16)}.webp"
-    get_gateways().files.save(name, encoded_image.getvalue())
-    return name
+    return encoded_image.getvalue()
 
 
 def read_image(name: str) -> bytes:

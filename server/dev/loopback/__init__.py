@@ -1,0 +1,1 @@
+"""The production entry on loopback, with a stand-in for the operator's gateways, for tests and benchmarks."""

@@ -1,0 +1,38 @@
+from http import HTTPStatus
+
+import pytest
+import time_machine
+
+from hanjan.clock import get_current_time
+from tests.support.codes import read_latest_code
+
+
+@pytest.fixture
+def clock():
+    with time_machine.travel(get_current_time()) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def request_code(anonymous_client, gateways):
+    """Return a function that has a code sent to a normalized identifier and returns it."""
+
+    def request_and_read(identifier):
+        response = anonymous_client.post("/auth/code", {"identifier": identifier})
+        assert response.status_code == HTTPStatus.OK, response.json
+        return read_latest_code(gateways.outbox, identifier)
+
+    return request_and_read
+
+
+@pytest.fixture
+def verify_code(anonymous_client):
+    def send_verification(identifier, code, **fields):
+        return anonymous_client.post("/auth/verify", {"identifier": identifier, "code": code, **fields})
+
+    return send_verification
+
+
+@pytest.fixture
+def sign_in_by_code(request_code, verify_code):
+    return lambda identifier, **fields: verify_code(identifier, request_code(identifier), **fields)
