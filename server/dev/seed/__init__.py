@@ -8,6 +8,7 @@ from dev.seed.catalog import seed_catalog
 from dev.seed.gifts import seed_gifts
 from dev.seed.history import seed_history
 from dev.seed.notices import seed_notices
+from dev.seed.timeline import HISTORY_DAY_COUNT, travel_to_past_day
 from hanjan.extensions import db
 from hanjan.models.accounts import User
 
@@ -18,8 +19,9 @@ def is_database_empty() -> bool:
 
 def seed_database() -> None:
     seed_catalog()
-    seed_accounts()
-    seed_cards()
+    with travel_to_past_day(HISTORY_DAY_COUNT):
+        seed_accounts()
+        seed_cards()
     seed_history()
     seed_gifts()
     seed_notices()

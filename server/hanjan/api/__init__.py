@@ -4,6 +4,7 @@ from flask import Flask
 from flask_smorest import Api
 
 from hanjan.api.common.errors import define_error_schema, register_error_handlers
+from hanjan.api.common.headers import add_default_headers
 from hanjan.discovery import import_submodules
 
 
@@ -18,3 +19,4 @@ def init_api(app: Flask) -> None:
     for module in route_modules:
         api.register_blueprint(module.blueprint)
     register_error_handlers(app)
+    app.after_request(add_default_headers)
