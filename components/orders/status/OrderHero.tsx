@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, FeaturePanel } from '@/components/shared';
+import type { OrderDetail } from '@/lib/api/orders';
+import { getDisplayStatus } from '@/lib/orders/progress';
+
+export default function OrderHero({ order }: { order: OrderDetail }) {
+  const { t } = useTranslation();
+  const numberLabel = order.mode === 'pickup' ? 'pickupNumber' : 'orderNumber';
+  return (
+    <FeaturePanel imageUrl={order.items[0]?.thumbnailUrl} className="min-h-[220px]">
+      <View className="max-w-[60%] gap-1">
+        <AppText variant="heading2" color="white" role="heading" aria-live="polite">
+          {t(`orders.progress.headline.${getDisplayStatus(order)}`)}
+        </AppText>
+        <AppText variant="bodySmall" color="white">
+          {order.storeName} · {t(`orders.mode.${order.mode}`)}
+        </AppText>
+      </View>
+      <View accessible className="-mb-3">
+        <AppText variant="bodySmallStrong" color="featureLabel">
+          {t(`orders.progress.${numberLabel}`)}
+        </AppText>
+        <AppText variant="numeralXl" color="white" allowFontScaling={false}>
+          {order.pickupNo}
+        </AppText>
+      </View>
+    </FeaturePanel>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
+import type { SaleLine } from '@/lib/api/orders';
+
+type NamedLine = Pick<SaleLine, 'name' | 'nameEn' | 'kind' | 'quantity'>;
+
+export function useLineText() {
+  const { t } = useTranslation();
+  const localize = useLocalizedText();
+
+  /** "카페 라떼 2잔" */
+  function getLineTitle({ name, nameEn, kind, quantity }: NamedLine): string {
+    const key = kind === 'drink' ? 'orders.line.drink' : 'orders.line.other';
+    return t(key, { name: localize(name, nameEn), quantity });
+  }
+
+  /** "카페 라떼 2잔 외 1가지" */
+  function getOrderTitle([firstLine, ...otherLines]: readonly NamedLine[]): string {
+    const name = firstLine ? getLineTitle(firstLine) : '';
+    return otherLines.length ? t('orders.line.andMore', { name, count: otherLines.length }) : name;
+  }
+
+  return { getLineTitle, getOrderTitle };
+}
