@@ -12,6 +12,8 @@ export interface TestCard {
   number: string;
   pin: string;
   balance: number;
+  barcode: string;
+  isSold: boolean;
 }
 
 export async function signInAs(secureStorage: KeyValueStorage, identifier: string): Promise<void> {

@@ -1,9 +1,13 @@
 import type { InitialState } from '@react-navigation/native';
+import { useEffect } from 'react';
 
+import AppErrorBoundary from '@/components/app/AppErrorBoundary';
+import AppLockGate from '@/components/app/AppLockGate';
 import SignedInScope from '@/components/app/SignedInScope';
-import OverlayScope from '@/components/shared/OverlayScope';
+import { useAppRuntime } from '@/hooks/app/useAppRuntime';
 import { useConnectionMonitor } from '@/hooks/app/useConnectionMonitor';
 import { useSessionStore } from '@/hooks/app/useSessionStore';
+import { clearUserStorage } from '@/stores/userStorage';
 
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
@@ -13,21 +17,26 @@ interface RootNavigatorProps {
 }
 
 export default function RootNavigator({ initialState }: RootNavigatorProps) {
+  const { services, reportError } = useAppRuntime();
   const user = useSessionStore((state) => state.session?.user);
   useConnectionMonitor();
+  useEffect(() => services.system.onUncaughtError(reportError), [services, reportError]);
 
-  if (!user) {
-    return (
-      <OverlayScope isSuspended={false}>
-        <SignedOutNavigator />
-      </OverlayScope>
-    );
+  async function clearStoredData() {
+    if (user) await clearUserStorage(services.storage, user.id);
   }
+
   return (
-    <SignedInScope key={user.id} user={user}>
-      <OverlayScope isSuspended={false}>
-        <SignedInNavigator initialState={initialState} />
-      </OverlayScope>
-    </SignedInScope>
+    <AppErrorBoundary onError={reportError} onRestart={clearStoredData}>
+      {user ? (
+        <SignedInScope key={user.id} user={user}>
+          <AppLockGate>
+            <SignedInNavigator initialState={initialState} />
+          </AppLockGate>
+        </SignedInScope>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </AppErrorBoundary>
   );
 }

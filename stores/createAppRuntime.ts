@@ -2,6 +2,7 @@ import { createApi } from '@/lib/api';
 import { createHttpClient } from '@/lib/api/httpClient';
 import type { AppConfig } from '@/lib/config';
 import type { DeviceServices } from '@/lib/device/types';
+import { createErrorReporter } from '@/lib/errorReports';
 import { i18n } from '@/lib/i18n';
 
 import { createConnectionStore } from './connectionStore';
@@ -35,10 +36,12 @@ export function createAppRuntime(config: AppConfig, services: DeviceServices) {
       .updatePreferences({ isConsolePreferred: true, consoleStoreId: null });
   });
 
+  const api = createApi(http);
   return {
     config,
     services,
-    api: createApi(http),
+    api,
+    reportError: createErrorReporter(api.system.reportError, config.version),
     sessionStore,
     preferencesStore,
     connectionStore,

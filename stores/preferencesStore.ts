@@ -9,7 +9,6 @@ export const PREFERENCES_STORAGE_KEY = 'preferences';
 export interface Preferences {
   language: LanguagePreference;
   theme: 'system' | 'light' | 'dark';
-  isOrderNotificationEnabled: boolean;
   hasSeenPermissionNotice: boolean;
   /** Staff and operators only: open the store console instead of the member tabs. */
   isConsolePreferred: boolean;
@@ -17,16 +16,18 @@ export interface Preferences {
   consoleStoreId: string | null;
   /** The code of an opened gift link, kept until a member is signed in to see it. */
   pendingClaimCode: string | null;
+  /** How an account deletion ended, kept until the sign-in screen has reported it. */
+  deletionOutcome: 'deleted' | 'deletion_pending' | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   language: 'system',
   theme: 'system',
-  isOrderNotificationEnabled: true,
   hasSeenPermissionNotice: false,
   isConsolePreferred: true,
   consoleStoreId: null,
   pendingClaimCode: null,
+  deletionOutcome: null,
 };
 
 export interface PreferencesState extends Preferences {

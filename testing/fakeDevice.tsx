@@ -106,7 +106,6 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
     },
     browser: {
       openPage: createResolvedMock(undefined),
-      createReturnUrl: (path) => `hanjan://${path}`,
       openAuthSession: createResolvedMock(null),
       ...overrides.browser,
     },

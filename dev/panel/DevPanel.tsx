@@ -57,8 +57,10 @@ export default function DevPanel({ services: { secureStorage } }: { services: De
         <PanelText>{message.data}</PanelText>
       </PanelSection>
       <PanelSection title="Unregistered physical cards">
-        {testCards.data?.map(({ number, pin, balance }) => (
-          <PanelText key={number}>{`${number}  PIN ${pin}  ₩${balance}`}</PanelText>
+        {testCards.data?.map(({ number, pin, balance, isSold }) => (
+          <PanelText
+            key={number}
+          >{`${number}  PIN ${pin}  ${isSold ? `₩${balance}` : 'unsold'}`}</PanelText>
         ))}
       </PanelSection>
       {IS_BROWSER && <StandInSwitches />}

@@ -60,11 +60,7 @@ export async function createMember({
   identifier = createPhoneNumber(),
   nickname = '새회원',
 } = {}): Promise<Account> {
-  const { request } = createClient();
-  await request('POST /auth/code', { body: { identifier } });
-  const code = await readSignInCode(identifier);
-  const body = { identifier, code, nickname, hasAcceptedTerms: true };
-  return createAccount(await request('POST /auth/verify', { body }));
+  return createAccount(await postDevRoute<Session>('/dev/sessions', { identifier, nickname }));
 }
 
 export function addPaymentMethod(

@@ -32,7 +32,7 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
 
   const session = account && {
     accessToken: account.accessToken,
-    user: account.user
+    user: account.user,
   };
   await writeStorage(page, {
     session: {

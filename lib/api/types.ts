@@ -41,5 +41,5 @@ export interface Page<Item> {
   nextCursor?: string | null;
 }
 
-export type User = Schema<'User'>;
+export type User = Schema<'CurrentUser'>;
 export type ServerErrorCode = Schema<'Error'>['code'];

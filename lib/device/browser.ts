@@ -8,7 +8,6 @@ export const browserService: DeviceServices['browser'] = {
   async openPage(url) {
     await trackSystemUi(WebBrowser.openBrowserAsync(url));
   },
-  createReturnUrl: (path) => Linking.createURL(path),
   async openAuthSession(url, returnUrl) {
     const result = await trackSystemUi(WebBrowser.openAuthSessionAsync(url, returnUrl));
     return result.type === 'success' ? result.url : null;

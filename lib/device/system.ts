@@ -30,7 +30,7 @@ export function createSystemService(): DeviceServices['system'] {
     onUncaughtError(listener) {
       const defaultHandler = ErrorUtils.getGlobalHandler();
       ErrorUtils.setGlobalHandler((error, isFatal) => {
-        listener(error);
+        listener(error, isFatal);
         defaultHandler(error, isFatal);
       });
       return () => ErrorUtils.setGlobalHandler(defaultHandler);

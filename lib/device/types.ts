@@ -67,7 +67,7 @@ export interface DeviceServices {
     openSettings(): Promise<void>;
     /** Keeps the app's content out of the app switcher's snapshot. */
     protectSnapshot(): Promise<void>;
-    onUncaughtError(listener: (error: unknown) => void): Unsubscribe;
+    onUncaughtError(listener: (error: unknown, isFatal?: boolean) => void): Unsubscribe;
   };
   appState: {
     subscribe(listener: (status: AppStateStatus) => void): Unsubscribe;
@@ -107,8 +107,6 @@ export interface DeviceServices {
   };
   browser: {
     openPage(url: string): Promise<void>;
-    /** The address at which a page opened by `openAuthSession` returns to the app. */
-    createReturnUrl(path: string): string;
     /** Resolves with the full return address, or null if the member closed the page. */
     openAuthSession(url: string, returnUrl: string): Promise<string | null>;
   };

@@ -6,4 +6,10 @@ export type AccountRoutes = {
   /** Adds or replaces the member's phone number or e-mail address, then goes back. */
   ChangeIdentifier: { kind: 'phone' | 'email' };
   ConsoleStorePicker: undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+  Devices: undefined;
+  Permissions: undefined;
+  Licenses: undefined;
+  DeleteAccount: undefined;
 };

@@ -51,8 +51,12 @@ test("the app switcher's snapshot is protected by the platform's own means", asy
 test('brightness is restored even if that is requested before it was raised', async () => {
   const levels: unknown[] = [];
   jest.mocked(Brightness.getBrightnessAsync).mockResolvedValue(0.3);
-  jest.mocked(Brightness.setBrightnessAsync).mockImplementation(async (level) => void levels.push(level));
-  jest.mocked(Brightness.restoreSystemBrightnessAsync).mockImplementation(async () => void levels.push('system'));
+  jest
+    .mocked(Brightness.setBrightnessAsync)
+    .mockImplementation(async (level) => void levels.push(level));
+  jest
+    .mocked(Brightness.restoreSystemBrightnessAsync)
+    .mockImplementation(async () => void levels.push('system'));
   const brightness = createBrightnessService();
 
   await Promise.all([brightness.maximize(), brightness.restore()]);

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, RowGroup } from '@/components/shared';
+
+interface LabeledRowGroupProps {
+  label: string;
+  children: ReactNode;
+}
+
+export default function LabeledRowGroup({ label, children }: LabeledRowGroupProps) {
+  return (
+    <View className="gap-2">
+      <AppText variant="bodySmallStrong" color="textMuted" role="heading" className="px-1">
+        {label}
+      </AppText>
+      <RowGroup>{children}</RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Artwork, Button, TextButton, Wordmark } from '@/components/shared';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
+
+interface LockViewProps {
+  onUnlock: () => Promise<void>;
+}
+
+export default function LockView({ onUnlock }: LockViewProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const bottomOffset = useBottomOffset();
+  const signOut = useSignOut();
+
+  return (
+    <View className="absolute inset-0 justify-between bg-feature">
+      <StatusBar style="light" />
+      <Artwork name="lockBackground" />
+      <View
+        className="min-h-[42%] items-center justify-center gap-2 px-6"
+        style={{ paddingTop: top + 24 }}
+      >
+        <Wordmark fontSize={30} isWhite />
+        <AppText variant="heading1" color="white" role="heading" className="mt-4 text-center">
+          {t('account.lock.title')}
+        </AppText>
+        <AppText color="white" className="text-center">
+          {t('account.lock.subtitle')}
+        </AppText>
+      </View>
+      <View className="gap-1 px-6" style={{ paddingBottom: bottomOffset + 8 }}>
+        {/* The promise is dropped, so that a prompt that never resolves leaves the button usable. */}
+        <Button
+          label={t('account.lock.unlock')}
+          icon="unlock"
+          variant="white"
+          onPress={() => void onUnlock()}
+        />
+        <TextButton label={t('account.lock.signInByCode')} color="white" onPress={signOut} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import licenses from '@/assets/licenses.json';
+import {
+  AppText,
+  BottomSheet,
+  Divider,
+  ListRow,
+  ScreenFrame,
+  ScreenHeader,
+} from '@/components/shared';
+import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
+
+export default function LicensesScreen() {
+  const { t } = useTranslation();
+  const bottomPadding = useBottomPadding();
+  const [openEntry, setOpenEntry] = useState<(typeof licenses)[number]>();
+
+  return (
+    <ScreenFrame header={<ScreenHeader title={t('account.settings.licenses')} />}>
+      <FlashList
+        data={licenses}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => (
+          <ListRow title={item.id} subtitle={item.license} onPress={() => setOpenEntry(item)} />
+        )}
+        ItemSeparatorComponent={Divider}
+        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottomPadding }}
+      />
+      <BottomSheet
+        isOpen={openEntry !== undefined}
+        title={openEntry?.id ?? ''}
+        subtitle={openEntry?.license}
+        onClose={() => setOpenEntry(undefined)}
+      >
+        <AppText variant="bodySmall" color="textMuted" selectable>
+          {openEntry?.text}
+        </AppText>
+      </BottomSheet>
+    </ScreenFrame>
+  );
+}
