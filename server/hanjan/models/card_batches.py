@@ -11,8 +11,10 @@ class CardBatch(Entity, kw_only=True):
 
     __tablename__ = "card_batches"
 
+    name: Mapped[str] = mapped_column(default="")
     design: Mapped[CardDesign]
     card_count: Mapped[int]
     # The PINs and verification values derive from it. Erased when the operator confirms receipt.
     secret: Mapped[str | None]
+    exported_at: Mapped[datetime | None] = mapped_column(default=None)
     confirmed_at: Mapped[datetime | None] = mapped_column(default=None)

@@ -59,7 +59,8 @@ def _create_cell(worksheet: Worksheet, value: CellValue) -> Cell:
     if isinstance(value, datetime):
         # A cell has no time zone.
         value = value.astimezone(SEOUL).replace(tzinfo=None)
-    cell = WriteOnlyCell(worksheet, value)
+    cell = WriteOnlyCell(worksheet)
+    cell.value = value
     if isinstance(value, str):
         # openpyxl would store a string that starts with "=" as a formula.
         cell.data_type = "s"
