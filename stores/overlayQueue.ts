@@ -8,7 +8,8 @@ const DISMISSAL_MS = 60;
 interface OverlayQueueState {
   presentedId: string | null;
   isLeaving: boolean;
-  openOverlay: (id: string) => void;
+  /** A deferred overlay waits until the others have closed. */
+  openOverlay: (id: string, isDeferred?: boolean) => void;
   closeOverlay: (id: string) => void;
 }
 
@@ -44,8 +45,8 @@ export function createOverlayQueue() {
     return {
       presentedId: null,
       isLeaving: false,
-      openOverlay: (id) => {
-        openIds = [...openIds, id];
+      openOverlay: (id, isDeferred = false) => {
+        openIds = isDeferred ? [id, ...openIds] : [...openIds, id];
         advanceQueue();
       },
       closeOverlay: (id) => {

@@ -24,6 +24,8 @@ export interface BottomSheetProps {
   isHeaderHidden?: boolean;
   /** For a virtualized list: the sheet is as tall as it can be, and does not scroll its content. */
   isFullHeight?: boolean;
+  /** For a sheet that the user did not open: it waits until the other overlays have closed. */
+  isDeferred?: boolean;
   /** Buttons that stay in view under the content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -100,6 +102,7 @@ export default function BottomSheet(props: BottomSheetProps) {
       onClose={props.onClose}
       accessibilityLabel={props.title}
       placement="bottom"
+      isDeferred={props.isDeferred}
     >
       <SheetPanel {...props} />
     </Overlay>

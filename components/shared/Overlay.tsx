@@ -24,6 +24,7 @@ interface OverlayProps {
   onClose: () => void;
   accessibilityLabel: string;
   placement: 'bottom' | 'center';
+  isDeferred?: boolean;
   children: ReactNode;
 }
 
@@ -84,7 +85,7 @@ function OverlayBody({
 /** The modal layer under `BottomSheet` and `ConfirmDialog`. Its children exist only while shown. */
 export default function Overlay(props: OverlayProps) {
   const scheme = useColorSchemeName();
-  const { isPresented, isLeaving } = useOverlayPresence(props.isOpen);
+  const { isPresented, isLeaving } = useOverlayPresence(props.isOpen, props.isDeferred);
   if (!isPresented) return null;
   return (
     <Modal

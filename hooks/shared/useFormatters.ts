@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import * as format from '@/lib/format';
-import type { DateInput, FormatLanguage } from '@/lib/format';
+import type { BilingualRecord, DateInput, FormatLanguage } from '@/lib/format';
 
 function createFormatters(language: FormatLanguage) {
   return {
     language,
+    getLocalizedText: <Field extends string>(record: BilingualRecord<Field>, field: Field) =>
+      format.getLocalizedText(record, field, language),
     formatWon: (amount: number) => format.formatWon(amount, language),
     formatSignedWon: (amount: number) => format.formatSignedWon(amount, language),
     formatShortWon: (amount: number) => format.formatShortWon(amount, language),

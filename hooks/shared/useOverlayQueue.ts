@@ -10,7 +10,7 @@ export const OverlayQueueContext = createContext(createOverlayQueue());
 export const OverlaySuspensionContext = createContext(false);
 
 /** Enters the overlay in the queue while it is open and its screen is the one on show. */
-export function useOverlayPresence(isOpen: boolean) {
+export function useOverlayPresence(isOpen: boolean, isDeferred = false) {
   const id = useId();
   const queue = useContext(OverlayQueueContext);
   const isSuspended = useContext(OverlaySuspensionContext);
@@ -20,9 +20,9 @@ export function useOverlayPresence(isOpen: boolean) {
   useEffect(() => {
     if (!isRequested) return;
     const { openOverlay, closeOverlay } = queue.getState();
-    openOverlay(id);
+    openOverlay(id, isDeferred);
     return () => closeOverlay(id);
-  }, [id, isRequested, queue]);
+  }, [id, isDeferred, isRequested, queue]);
 
   const isPresented = useStore(queue, (state) => state.presentedId === id) && !isSuspended;
   const isLeaving = useStore(queue, (state) => state.presentedId === id && state.isLeaving);

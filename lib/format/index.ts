@@ -2,4 +2,4 @@ export * from './dates';
 export * from './identifiers';
 export * from './numbers';
 export * from './parsing';
-export type { FormatLanguage } from './language';
+export { getLocalizedText, type BilingualRecord, type FormatLanguage } from './language';

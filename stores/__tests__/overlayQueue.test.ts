@@ -24,3 +24,11 @@ test('an overlay that is still open returns when the newer one closes', () => {
   jest.runAllTimers();
   expect(queue.getState()).toMatchObject({ presentedId: 'sheet', isLeaving: false });
 });
+
+test('a deferred overlay does not replace the one on screen', () => {
+  const queue = createOverlayQueue();
+  queue.getState().openOverlay('sheet');
+  queue.getState().openOverlay('reward', true);
+  jest.runAllTimers();
+  expect(queue.getState().presentedId).toBe('sheet');
+});
