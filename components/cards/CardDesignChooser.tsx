@@ -9,16 +9,22 @@ import type { CardDesign } from '@/lib/api/cards';
 interface CardDesignChooserProps {
   value: CardDesign;
   onChange: (design: CardDesign) => void;
+  /** Small thumbnails in one row, in place of the grid. */
+  isSingleRow?: boolean;
 }
 
-export default function CardDesignChooser({ value, onChange }: CardDesignChooserProps) {
+export default function CardDesignChooser({
+  value,
+  onChange,
+  isSingleRow = false,
+}: CardDesignChooserProps) {
   const { t } = useTranslation();
   const getCardName = useCardName();
   const designsQuery = useCardDesigns();
   return (
     <QueryView
       query={designsQuery}
-      skeleton={<Skeleton className="h-36 rounded-control" />}
+      skeleton={<Skeleton className={`rounded-control ${isSingleRow ? 'h-10' : 'h-36'}`} />}
       isStaleNoticeHidden
     >
       {(designs) => (
@@ -34,8 +40,9 @@ export default function CardDesignChooser({ value, onChange }: CardDesignChooser
               aria-label={getCardName({ design })}
               aria-checked={design === value}
               haptic="selection"
+              hitSlop={{ top: 5, bottom: 5 }}
               onPress={() => onChange(design)}
-              className={`w-1/3 rounded-button border-2 p-0.5 ${design === value ? 'border-primary' : 'border-transparent'}`}
+              className={`rounded-button border-2 p-0.5 ${isSingleRow ? 'w-1/6' : 'w-1/3'} ${design === value ? 'border-primary' : 'border-transparent'}`}
             >
               <CardThumbnail design={design} width="100%" />
             </ScalePressable>

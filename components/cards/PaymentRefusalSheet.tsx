@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { KeyValueRow, RefusalSheet, TextSpan } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { getNumberDetail, hasErrorCode, isConnectionError } from '@/lib/api/errors';
+import {
+  ApiRequestError,
+  getNumberDetail,
+  hasErrorCode,
+  isConnectionError,
+} from '@/lib/api/errors';
 import { getLargestAllowedAmount, MAX_TOTAL_BALANCE } from '@/lib/cards/limits';
 
 import AllowanceBar from './AllowanceBar';
@@ -16,6 +21,15 @@ interface PaymentRefusalSheetProps {
   minAmount: number;
   /** Applies the largest amount that the limits allow. */
   onChangeAmount: (amount: number) => void;
+}
+
+/** The text of PAYMENT_TIMEOUT already says that the charge is being cancelled. */
+function isRefusedAfterCharge(error: Error | null): boolean {
+  return (
+    error instanceof ApiRequestError &&
+    error.code !== 'PAYMENT_TIMEOUT' &&
+    error.details.isChargeBeingCancelled === true
+  );
 }
 
 function AllowanceFigures({ remainingAllowance }: { remainingAllowance: number }) {
@@ -53,7 +67,8 @@ function useRefusalProps({ error, onClose, minAmount, onChangeAmount }: PaymentR
   if (remainingAllowance === undefined) {
     const isUndecided = hasErrorCode(error, 'PREVIOUS_REQUEST_SUCCEEDED', 'REQUEST_IN_PROGRESS');
     const title = isUndecided ? t('cards.refusal.previousTitle') : t('cards.refusal.title');
-    return { title, message: getErrorMessage(error) };
+    const chargeNote = isRefusedAfterCharge(error) ? `\n${t('cards.refusal.chargeCancelled')}` : '';
+    return { title, message: getErrorMessage(error) + chargeNote };
   }
 
   const allowedAmount = getLargestAllowedAmount(remainingAllowance);

@@ -4,6 +4,8 @@ import type { RequestBody, Schema } from './types';
 export type Card = Schema<'Card'>;
 export type CardSummary = Schema<'CardSummary'>;
 export type CardDetail = Schema<'CardDetail'>;
+/** The code of the error that a card action would get now, or null if it is available. */
+export type CardRefusal = CardDetail['refusals'][keyof CardDetail['refusals']];
 export type CardDesign = Card['design'];
 export type CardTransaction = Schema<'CardTransaction'>;
 export type AutoTopup = Schema<'AutoTopup'>;
