@@ -20,8 +20,8 @@ def enqueue_task(task_name: str, row_id: UUID) -> None:
 
 
 def process_each(id_query: Select[UUID], process_row: Callable[[UUID], object]) -> None:
-    """Run `process_row` in a transaction per id, so that one failing row does not block the others."""
-    for row_id in db.session.scalars(id_query).all():
+    """Run `process_row` in a transaction per id, oldest first. A failing row does not block the others."""
+    for row_id in sorted(db.session.scalars(id_query)):
         try:
             process_row(row_id)
             db.session.commit()
