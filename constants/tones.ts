@@ -26,3 +26,10 @@ export const MENU_TINTS = {
 } as const satisfies Record<string, ColorToken>;
 
 export type MenuTint = keyof typeof MENU_TINTS;
+
+/** By a coupon's `source`: its gradient, the text colour on that gradient, and its tag. */
+export const COUPON_SOURCE_STYLES = {
+  stamp: { gradient: 'reward', color: 'onReward', tone: 'reward' },
+  level: { gradient: 'feature', color: 'white', tone: 'secondary' },
+  event: { gradient: 'event', color: 'white', tone: 'primary' },
+} as const;

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { HIDDEN_INPUT_STYLE } from '@/hooks/shared/useInputStyles';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import { useShakeStyle } from '@/hooks/shared/useShakeStyle';
 import { formatNumber, parseAmount } from '@/lib/format';
 
@@ -12,7 +13,6 @@ import FieldMessage from './FieldMessage';
 import IconButton from './IconButton';
 
 const MAX_TYPED_AMOUNT = 9_999_999;
-const NARROW_SCREEN_WIDTH = 360;
 
 export interface AmountEntryProps {
   label: string;
@@ -39,10 +39,10 @@ export default function AmountEntry({
   hint,
 }: AmountEntryProps) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isFocused, setIsFocused] = useState(false);
   const shakeStyle = useShakeStyle(Boolean(error));
-  const isCompact = width < NARROW_SCREEN_WIDTH || value >= 1_000_000;
+  const isCompact = isNarrowScreen || value >= 1_000_000;
   const amountColor = value === 0 ? 'textMuted' : 'text';
 
   function stepTo(stepCount: number) {

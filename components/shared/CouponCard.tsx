@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
+import { COUPON_SOURCE_STYLES } from '@/constants/tones';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { formatNumber } from '@/lib/format';
 
@@ -12,12 +13,6 @@ import GradientView from './GradientView';
 import Icon from './Icon';
 import SurfaceCard from './SurfaceCard';
 import Tag from './Tag';
-
-export const COUPON_SOURCE_STYLES = {
-  stamp: { gradient: 'reward', tone: 'reward', color: 'onReward' },
-  level: { gradient: 'feature', tone: 'secondary', color: 'white' },
-  event: { gradient: 'event', tone: 'primary', color: 'white' },
-} as const;
 
 const DASH_COUNT = 10;
 

@@ -1,14 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ArtworkName } from '@/constants/artwork';
+import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 
 import Artwork from './Artwork';
 import Button, { type ButtonAction } from './Button';
 import CenteredMessage from './CenteredMessage';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 interface EmptyStateViewProps {
   title: string;
@@ -28,8 +27,7 @@ export default function EmptyStateView({
   action,
   secondaryAction,
 }: EmptyStateViewProps) {
-  const { height } = useWindowDimensions();
-  const artworkWidth = height < SHORT_SCREEN_HEIGHT ? 156 : 252;
+  const artworkWidth = useIsShortScreen() ? 156 : 252;
   return (
     <View className="grow items-center justify-center gap-4 px-2 py-6">
       {icon ? (

@@ -13,3 +13,8 @@ export function useCountdown(deadline: number): number {
     Math.max(0, Math.ceil((deadline - Date.now()) / 1000)),
   );
 }
+
+/** Whether `deadline` (epoch milliseconds) has passed. Re-renders only when that changes. */
+export function useHasExpired(deadline: number): boolean {
+  return useSyncExternalStore(subscribeToClock, () => Date.now() >= deadline);
+}

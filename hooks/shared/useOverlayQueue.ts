@@ -33,3 +33,11 @@ export function useOverlayPresence(isOpen: boolean, isDeferred = false) {
 export function useIsCoveredByOverlay(): boolean {
   return useStore(useContext(OverlayQueueContext), (state) => state.presentedId !== null);
 }
+
+/** True while the caller's screen is focused, with no sheet or lock screen over it. */
+export function useIsScreenVisible(): boolean {
+  const isScreenFocused = useIsScreenFocused();
+  const isCovered = useIsCoveredByOverlay();
+  const isSuspended = useContext(OverlaySuspensionContext);
+  return isScreenFocused && !isCovered && !isSuspended;
+}

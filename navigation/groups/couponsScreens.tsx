@@ -1,3 +1,4 @@
 import { RootStack } from '@/navigation/RootStack';
+import CouponListScreen from '@/screens/coupons/CouponListScreen';
 
-export const couponsScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const couponsScreens = <RootStack.Screen name="Coupons" component={CouponListScreen} />;

@@ -1,3 +1,6 @@
 import { RootStack } from '@/navigation/RootStack';
+import OrderBoardHistoryScreen from '@/screens/staff/OrderBoardHistoryScreen';
 
-export const staffScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const staffScreens = (
+  <RootStack.Screen name="OrderBoardHistory" component={OrderBoardHistoryScreen} />
+);

@@ -1,5 +1,96 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyStateView,
+  FilterPillBar,
+  PagedList,
+  ScreenFrame,
+  SearchBox,
+} from '@/components/shared';
+import ConsoleHeader from '@/components/staff/ConsoleHeader';
+import SoldOutRow from '@/components/staff/SoldOutRow';
+import StoreSettingsCard from '@/components/staff/StoreSettingsCard';
+import { useMenu } from '@/hooks/catalog/useMenu';
+import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useConsoleStore } from '@/hooks/staff/useConsoleStore';
+import { createTextMatcher } from '@/lib/catalog/search';
+import type { MenuItem } from '@/lib/catalog/types';
+
+type MenuFilter = 'all' | 'soldOut' | `category:${string}`;
+
+function useFilterOptions(
+  items: MenuItem[],
+  soldOutCount: number,
+): { value: MenuFilter; label: string }[] {
+  const { t } = useTranslation();
+  const { getLocalizedText } = useFormatters();
+  const categoryLabels = new Map(
+    items.map((item) => [item.category, getLocalizedText(item, 'category')]),
+  );
+  return [
+    { value: 'all', label: t('staff.board.filter.all') },
+    { value: 'soldOut', label: `${t('common.soldOut')} ${soldOutCount}` },
+    ...Array.from(categoryLabels, ([category, label]) => ({
+      value: `category:${category}` as const,
+      label,
+    })),
+  ];
+}
 
 export default function SoldOutScreen() {
-  return <View className="flex-1 bg-canvas" />;
+  const { t } = useTranslation();
+  const menuQuery = useMenu();
+  const storeQuery = useConsoleStore();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<MenuFilter>('all');
+
+  const items = menuQuery.data ?? [];
+  const soldOutIds = new Set(storeQuery.data?.soldOutItemIds);
+  const soldOutItems = items.filter(({ id }) => soldOutIds.has(id));
+  const filterOptions = useFilterOptions(items, soldOutItems.length);
+  const matchesSearch = createTextMatcher(searchText);
+  const filteredItems =
+    filter === 'soldOut'
+      ? soldOutItems
+      : items.filter(({ category }) => filter === 'all' || filter === `category:${category}`);
+
+  const query = {
+    data:
+      menuQuery.data &&
+      storeQuery.data &&
+      filteredItems.filter(({ name, nameEn }) => matchesSearch(name, nameEn)),
+    error: menuQuery.error ?? storeQuery.error,
+    refetch: () => Promise.all([menuQuery.refetch(), storeQuery.refetch()]),
+  };
+  const emptyKey = filter === 'soldOut' && searchText === '' ? 'noneSoldOut' : 'noMatch';
+
+  return (
+    <ScreenFrame header={<ConsoleHeader title={t('staff.soldOut.title')} />}>
+      <PagedList
+        query={query}
+        header={
+          storeQuery.data && (
+            <>
+              <StoreSettingsCard state={storeQuery.data} />
+              <SearchBox
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder={t('staff.soldOut.search')}
+              />
+              <FilterPillBar options={filterOptions} value={filter} onChange={setFilter} />
+            </>
+          )
+        }
+        renderItem={(item) => <SoldOutRow item={item} isSoldOut={soldOutIds.has(item.id)} />}
+        empty={
+          <EmptyStateView
+            icon={emptyKey === 'noMatch' ? 'search' : 'check'}
+            title={t(`staff.soldOut.${emptyKey}.title`)}
+            message={t(`staff.soldOut.${emptyKey}.message`)}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
 }

@@ -1,1 +1,3 @@
-export type StaffRoutes = Record<never, never>;
+export type StaffRoutes = {
+  OrderBoardHistory: undefined;
+};

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import OrderModeTag from '@/components/orders/OrderModeTag';
+import {
+  AppText,
+  Icon,
+  InlineNotice,
+  NumeralText,
+  SurfaceCard,
+  type IconName,
+} from '@/components/shared';
+import { formatPhoneNumber } from '@/lib/format';
+
+import BoardOrderActions, { type BoardOrderActionsProps } from './BoardOrderActions';
+import BoardOrderLines from './BoardOrderLines';
+import OrderAge from './OrderAge';
+
+function OrderDetailLine({ icon, text }: { icon: IconName; text: string | null }) {
+  if (!text) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={15} color="textMuted" />
+      <AppText variant="buttonSmall" selectable className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export default function BoardOrderCard(props: BoardOrderActionsProps) {
+  const { t } = useTranslation();
+  const { order } = props;
+  const { plate, deliveryAddress, contactPhone } = order;
+  return (
+    <SurfaceCard
+      testID={`board-order-${order.pickupNo}`}
+      isSelected={order.status === 'placed' || order.arrivedAt !== null}
+      className="gap-2.5 pt-3"
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <NumeralText value={order.pickupNo} variant="numeralMd" role="heading" />
+        <OrderModeTag mode={order.mode} />
+        <AppText variant="bodySmall" color="textMuted" numberOfLines={1} className="flex-1">
+          {order.nickname}
+        </AppText>
+        <OrderAge order={order} />
+      </View>
+      {order.arrivedAt && (
+        <InlineNotice tone="primarySolid" icon="map-pin" message={t('staff.board.arrived')} />
+      )}
+      {(plate ?? deliveryAddress) && (
+        <View className="gap-1.5 rounded-control bg-surface-muted px-3.5 py-2.5">
+          <OrderDetailLine icon="navigation" text={plate} />
+          <OrderDetailLine icon="map-pin" text={deliveryAddress} />
+          <OrderDetailLine
+            icon="phone"
+            text={deliveryAddress && contactPhone && formatPhoneNumber(contactPhone)}
+          />
+        </View>
+      )}
+      <BoardOrderLines lines={order.items} />
+      {order.note ? (
+        <InlineNotice tone="reward" icon="message-square" message={order.note} />
+      ) : null}
+      <BoardOrderActions {...props} />
+    </SurfaceCard>
+  );
+}
