@@ -1,6 +1,7 @@
 import { createMoneyRequestSender } from '@/lib/api/moneyRequests';
 import { createPersistOptions, createQueryClient } from '@/lib/api/queryClient';
 
+import { createCartStore } from './cartStore';
 import { selectIsOnline } from './connectionStore';
 import type { AppRuntime } from './createAppRuntime';
 import { createUserStorage, USER_STORAGE_KEYS } from './userStorage';
@@ -15,6 +16,7 @@ export function createUserRuntime(runtime: AppRuntime, userId: string) {
   const userStorage = createUserStorage(services.storage, userId, isSignedIn);
 
   return {
+    cartStore: createCartStore(userStorage),
     queryClient: createQueryClient(),
     persistOptions: createPersistOptions(userStorage, USER_STORAGE_KEYS.queryCache, config.version),
     sendMoneyRequest: createMoneyRequestSender({
