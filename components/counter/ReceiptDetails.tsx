@@ -11,13 +11,13 @@ type Sale = NonNullable<Receipt['sale']>;
 
 function SaleContents({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
-  const { formatWon, formatSignedWon, language } = useFormatters();
+  const { formatWon, formatSignedWon, getLocalizedText } = useFormatters();
   return (
     <View className="py-2">
       {sale.items.map((line, index) => (
         <KeyValueRow
           key={index}
-          label={`${language === 'en' ? line.nameEn : line.name} × ${line.quantity}`}
+          label={`${getLocalizedText(line, 'name')} × ${line.quantity}`}
           value={formatWon(line.amount)}
         />
       ))}

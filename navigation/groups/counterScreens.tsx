@@ -1,3 +1,8 @@
 import { RootStack } from '@/navigation/RootStack';
+import StoreReceiptsScreen from '@/screens/counter/StoreReceiptsScreen';
 
-export const counterScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const counterScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="StoreReceipts" component={StoreReceiptsScreen} />
+  </RootStack.Group>
+);

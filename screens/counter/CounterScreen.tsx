@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import CounterView from '@/components/counter/CounterView';
+import { useStaffStoreId } from '@/hooks/app/useStaffStoreId';
 
+/** A barcode is reserved for one store, so an operator's change of store starts a new sale. */
 export default function CounterScreen() {
-  return <View className="flex-1 bg-canvas" />;
+  return <CounterView key={useStaffStoreId()} />;
 }

@@ -1,1 +1,3 @@
-export type CounterRoutes = Record<never, never>;
+export type CounterRoutes = {
+  StoreReceipts: undefined;
+};

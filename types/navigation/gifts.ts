@@ -1,5 +1,7 @@
+export type GiftListTab = 'received' | 'sent';
+
 export type GiftsRoutes = {
   GiftCompose: { cardId?: string } | undefined;
   GiftClaim: { claimCode: string };
-  GiftList: undefined;
+  GiftList: { tab?: GiftListTab } | undefined;
 };

@@ -40,7 +40,7 @@ def list_barcodes() -> Response:
     items = [describe_card(card_id, barcode) for card_id, barcode in get_live_barcodes().items()]
     if member is not None:
         items += [
-            {"kind": "coupon", "barcode": coupon.barcode, "label": coupon.name}
+            {"barcode": coupon.barcode, "label": coupon.name}
             for coupon in list_active_coupons(member.id)
         ]
     items += [
@@ -72,6 +72,6 @@ def describe_card(card_id: UUID, barcode: str) -> dict[str, str]:
     card = get_row(Card, card_id)
     if card.owner_id is not None:
         label = f"{get_row(User, card.owner_id).nickname} · ₩{card.balance:,}"
-        return {"kind": "app", "barcode": barcode, "label": label}
+        return {"barcode": barcode, "label": label}
     label = f"Physical card · ₩{card.balance:,}" if card.sold_at else "Physical card · unsold"
-    return {"kind": "printed", "barcode": barcode, "label": label}
+    return {"barcode": barcode, "label": label}

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
+import { useDeviceServices } from '@/hooks/app/useDeviceServices';
+import type { ScannerMode } from '@/hooks/counter/useScannerMode';
+import { createRepeatFilter, findBarcodeProblem } from '@/lib/counter/barcodes';
+
+const CORNER_CLASS_NAMES = [
+  'left-0 top-0 rounded-tl-field border-l-[3px] border-t-[3px]',
+  'right-0 top-0 rounded-tr-field border-r-[3px] border-t-[3px]',
+  'bottom-0 left-0 rounded-bl-field border-b-[3px] border-l-[3px]',
+  'bottom-0 right-0 rounded-br-field border-b-[3px] border-r-[3px]',
+];
+
+interface CameraPanelProps {
+  scannerMode: ScannerMode;
+  isPaused: boolean;
+  isScanning: boolean;
+  onScan: (barcode: string) => void;
+}
+
+export default function CameraPanel({
+  scannerMode,
+  isPaused,
+  isScanning,
+  onScan,
+}: CameraPanelProps) {
+  const { t } = useTranslation();
+  const { scanner } = useDeviceServices();
+  const isFocused = useIsFocused();
+  const [isNewBarcode] = useState(createRepeatFilter);
+
+  // The filter also sees a barcode during a pause, so one that stays in view is not read again.
+  function handleScan(barcode: string) {
+    if (isNewBarcode(barcode) && !isPaused && !findBarcodeProblem(barcode)) onScan(barcode);
+  }
+
+  return (
+    <View className="h-[136px] overflow-hidden rounded-panel border border-border bg-ink">
+      {isFocused && scannerMode.isCameraReady && (
+        <scanner.View onScan={handleScan} onUnavailable={scannerMode.reportCameraFailure} />
+      )}
+      <View
+        className="absolute inset-x-7 inset-y-4 items-center justify-end"
+        style={{ pointerEvents: 'none' }}
+      >
+        {CORNER_CLASS_NAMES.map((className) => (
+          <View key={className} className={`absolute h-6 w-6 border-reward ${className}`} />
+        ))}
+        <View className="mx-6 -mb-1 rounded-full bg-ink/80 px-2.5 py-1">
+          <AppText
+            variant="caption"
+            color="white"
+            aria-live="polite"
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+            className="text-center"
+          >
+            {isScanning ? t('counter.scanner.checking') : t('counter.scanner.prompt')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+
+import { AppText, BackButton, Confetti, GradientView, HeaderBar } from '@/components/shared';
+import { GRADIENTS } from '@/constants/colors';
+import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
+import type { CardDesign } from '@/lib/api/cards';
+
+import GiftCardFace from './GiftCardFace';
+
+interface GiftHeroLayoutProps {
+  title: string;
+  design: CardDesign;
+  amount?: number;
+  /** Adds confetti and a gold backing. Otherwise the card is dimmed. */
+  isFestive: boolean;
+  /** The details, at the top of the panel under the card. */
+  children: ReactNode;
+  /** The buttons, which stay in view while the rest scrolls. */
+  footer: ReactNode;
+}
+
+function Hills() {
+  const [fill] = GRADIENTS.feature;
+  return (
+    <View aria-hidden className="absolute inset-x-0 -bottom-8 h-28">
+      <Svg width="100%" height="100%" viewBox="0 0 390 112" preserveAspectRatio="none">
+        <Path d="M0 30Q70 0 150 24T310 22T390 20V112H0Z" fill={fill} opacity={0.55} />
+        <Path d="M0 66Q90 40 180 62T390 52V112H0Z" fill={fill} opacity={0.7} />
+      </Svg>
+    </View>
+  );
+}
+
+/** The full-screen presentation of a gift: its card on indigo, above a panel. */
+export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
+  const { title, design, amount, isFestive, children, footer } = props;
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomOffset() + 4;
+  return (
+    <GradientView gradient="feature" className="flex-1" style={{ paddingTop: Math.max(top, 8) }}>
+      {isFocused && <StatusBar style="light" />}
+      <HeaderBar>
+        <BackButton isClose variant="glass" />
+      </HeaderBar>
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        <View className="grow items-center justify-center gap-2 px-8 pb-12">
+          <Hills />
+          {isFestive && <Confetti />}
+          <AppText variant="overline" color="featureLabel">
+            {t('gifts.claim.overline')}
+          </AppText>
+          <AppText variant="heading1" color="white" role="heading" className="text-center">
+            {title}
+          </AppText>
+          <View className="mt-6 w-full max-w-[320px]">
+            {isFestive && (
+              <GradientView
+                gradient="reward"
+                className="absolute inset-x-2 inset-y-0 rounded-card"
+                style={{ transform: [{ rotate: '5deg' }] }}
+              />
+            )}
+            <View style={{ transform: [{ rotate: '-4deg' }] }}>
+              <GiftCardFace design={design} amount={amount} />
+              {!isFestive && <View className="absolute inset-0 rounded-card bg-feature/40" />}
+            </View>
+          </View>
+        </View>
+        <View className="gap-1 rounded-t-sheet bg-surface px-6 pb-1 pt-4">{children}</View>
+      </ScrollView>
+      <View className="-mt-px gap-3 bg-surface px-6 pt-4" style={{ paddingBottom }}>
+        {footer}
+      </View>
+    </GradientView>
+  );
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import PaymentMethodGate from '@/components/cards/PaymentMethodGate';
+import PaymentMethodPicker from '@/components/cards/PaymentMethodPicker';
+import { AppText, BottomSheet, Button, ListRow, RowGroup } from '@/components/shared';
+import { useCurrentUser } from '@/hooks/app/useCurrentUser';
+import { usePaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
+import { useFormatters } from '@/hooks/shared/useFormatters';
+import type { CardDesign } from '@/lib/api/cards';
+import type { GiftRequest } from '@/lib/api/gifts';
+
+import GiftCardFace from './GiftCardFace';
+import GiftMessage from './GiftMessage';
+
+export interface GiftDraft {
+  recipientName: string;
+  recipientPhone: string;
+  message: string;
+  design: CardDesign;
+  amount: number;
+  /** The member's own card, or null to buy a new one. */
+  cardId: string | null;
+}
+
+interface GiftReviewSheetProps {
+  isOpen: boolean;
+  draft: GiftDraft;
+  isSending: boolean;
+  onSend: (request: GiftRequest) => void;
+  onClose: () => void;
+}
+
+/** The gift as its recipient will see it, with the number to check before any money moves. */
+export default function GiftReviewSheet(props: GiftReviewSheetProps) {
+  const { isOpen, draft, isSending, onSend, onClose } = props;
+  const { recipientName, recipientPhone, design, amount, cardId } = draft;
+  const { t } = useTranslation();
+  const { formatWon } = useFormatters();
+  const { nickname } = useCurrentUser();
+  const choice = usePaymentMethodChoice();
+  const message = draft.message.trim();
+  const paySource = cardId
+    ? { cardId }
+    : { design, amount, paymentMethodId: choice.paymentMethod?.id };
+
+  const sendButton = (
+    <Button
+      icon="gift"
+      label={t(`gifts.review.${cardId ? 'sendCard' : 'payAndSend'}`, { amount: formatWon(amount) })}
+      isLoading={isSending}
+      onPress={() => onSend({ recipientPhone, message, ...paySource })}
+    />
+  );
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={() => !isSending && onClose()}
+      title={t('gifts.review.title')}
+      footer={
+        cardId ? sendButton : <PaymentMethodGate choice={choice}>{sendButton}</PaymentMethodGate>
+      }
+    >
+      <View className="items-center gap-3 rounded-panel bg-feature px-5 py-4">
+        <AppText variant="heading3" color="white" className="text-center">
+          {t('gifts.claim.views.claimable.title', { name: nickname })}
+        </AppText>
+        <View className="w-full max-w-[240px]">
+          <GiftCardFace design={design} amount={amount} />
+        </View>
+      </View>
+      <GiftMessage message={message} />
+      <RowGroup isPlain>
+        <ListRow
+          icon="smartphone"
+          tone="primary"
+          title={`${recipientName} ${recipientPhone}`.trim()}
+          subtitle={t('gifts.review.phoneHint')}
+        />
+        {!cardId && <PaymentMethodPicker choice={choice} isPlain />}
+      </RowGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { buyCard, createMember, postDevRoute, signInAs } from '../support/accounts';
+import { changeSettings } from '../support/app';
+import { enterSaleAmount, openCounter, requestBarcode, typeBarcode } from '../support/counter';
+import { captureScreens } from '../support/screenshots';
+
+async function createBarcode(balance = 32_000): Promise<string> {
+  const member = await createMember({ nickname: '단골손님' });
+  return requestBarcode(member, (await buyCard(member, balance)).id);
+}
+
+async function scanWithCamera(page: Page, t: TFunction, barcode: string) {
+  await openCounter(page);
+  await page.getByRole('button', { name: barcode }).click();
+  await page.getByRole('button', { name: t('counter.scanned.removeCard') }).waitFor();
+}
+
+async function openMenuPicker(page: Page, t: TFunction) {
+  await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
+  await page.getByRole('button', { name: /^(아메리카노|Americano)/ }).waitFor();
+}
+
+async function enterSale(page: Page, t: TFunction) {
+  await scanWithCamera(page, t, await createBarcode());
+  await openMenuPicker(page, t);
+  await page.getByRole('button', { name: /^(아메리카노|Americano)/ }).click();
+  await page.getByRole('button', { name: /담기$|^Add for/ }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
+  await page.getByRole('searchbox').fill('ㅅㄱㅃ');
+  await page.getByRole('button', { name: /^(소금빵|Salt bread)/ }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+async function openReceipts(page: Page, t: TFunction) {
+  const staff = await signInAs('staff');
+  const barcode = await createBarcode();
+  const body = { barcode, amount: 10_000 };
+  await staff.request('POST /staff/topups', { body, idempotencyKey: randomUUID() });
+  await staff.request('POST /staff/payments', {
+    body: { barcode, amount: 8_700, rewardUnitCount: 2 },
+    idempotencyKey: randomUUID(),
+  });
+  await openCounter(page);
+  await page.getByRole('button', { name: t('counter.history.title') }).click();
+  await page.getByRole('button', { name: /8,700/ }).first().waitFor();
+}
+
+captureScreens('counter', [
+  { name: 'sale', show: enterSale },
+  {
+    name: 'menu-picker',
+    async show(page, t) {
+      await openCounter(page);
+      await openMenuPicker(page, t);
+    },
+  },
+  {
+    name: 'receipt',
+    async show(page, t) {
+      await enterSale(page, t);
+      await page.getByRole('button', { name: /7,500/ }).click();
+      await page.getByText(t('counter.result.payment')).waitFor();
+    },
+  },
+  {
+    name: 'shortfall',
+    isState: true,
+    async show(page, t) {
+      await scanWithCamera(page, t, await createBarcode(10_000));
+      await enterSaleAmount(page, 12_500);
+      await page.getByText(t('counter.sale.takeAtTill')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'card-sale',
+    async show(page, t) {
+      const card = await postDevRoute<{ barcode: string }>('/dev/test-cards', { balance: 0 });
+      await openCounter(page);
+      await page.getByRole('button', { name: t('counter.scanner.useKeyboard') }).click();
+      await typeBarcode(page, card.barcode, t);
+      await page.getByText(t('counter.scanned.unsold'), { exact: true }).waitFor();
+    },
+  },
+  {
+    name: 'camera-denied-offline',
+    isState: true,
+    async show(page, t) {
+      await openCounter(page, { settings: { camera: 'denied' } });
+      await page.getByText(t('counter.scanner.denied')).waitFor();
+      await changeSettings(page, { connection: 'offline' });
+      await page.getByText(t('counter.offline')).waitFor();
+    },
+  },
+  {
+    name: 'refusal',
+    isState: true,
+    async show(page, t) {
+      await openCounter(page, { settings: { camera: 'unavailable' } });
+      await typeBarcode(page, '8'.repeat(22));
+      await page.getByText(t('counter.refusal.titles.BARCODE_INVALID')).waitFor();
+    },
+  },
+  { name: 'recent-transactions', show: openReceipts },
+  {
+    name: 'refund',
+    isState: true,
+    async show(page, t) {
+      await openReceipts(page, t);
+      await page.getByRole('button', { name: /8,700/ }).first().click();
+      await page.getByRole('button', { name: t('counter.reversal.payment.action') }).click();
+      await page.getByText(t('counter.reversal.payment.title')).waitFor();
+    },
+  },
+]);

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import GiftComposer from '@/components/gifts/GiftComposer';
+import GiftSentView from '@/components/gifts/GiftSentView';
+import { QueryView, Screen, ScreenHeader, Skeleton, SkeletonRows } from '@/components/shared';
+import { useErrorMessage } from '@/hooks/app/useErrorMessage';
+import { useCards } from '@/hooks/cards/useCards';
+import { useSendGift } from '@/hooks/gifts/useGifts';
+import { getStringDetail } from '@/lib/api/errors';
+import { showToast } from '@/stores/toastStore';
+import type { RootScreenProps } from '@/types/navigation';
+
+export default function GiftComposeScreen({ route, navigation }: RootScreenProps<'GiftCompose'>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const cardsQuery = useCards();
+  const sending = useSendGift();
+  const cardId = route.params?.cardId ?? null;
+  const openSentGifts = () => navigation.popTo('GiftList', { tab: 'sent' });
+
+  /** An earlier attempt that got no answer may have sent the gift; its link is in the list. */
+  function handleError(error: Error) {
+    if (getStringDetail(error, 'operation') !== 'sendGift') return;
+    showToast(getErrorMessage(error), 'info');
+    openSentGifts();
+  }
+
+  if (sending.data) {
+    // The screen of a gifted card is not returned to, because that card is now closed.
+    const closeScreen = () => (cardId ? navigation.popToTop() : navigation.goBack());
+    return <GiftSentView gift={sending.data} onOpenList={openSentGifts} onClose={closeScreen} />;
+  }
+  if (cardsQuery.data) {
+    return (
+      <GiftComposer
+        giftableCards={cardsQuery.data.items.filter((card) => card.isGiftable)}
+        initialCardId={cardId}
+        isSending={sending.isPending}
+        error={sending.error}
+        onSend={(request) => sending.mutate(request, { onError: handleError })}
+        onDismissError={sending.reset}
+      />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('gifts.compose.title')} />}>
+      <QueryView
+        query={cardsQuery}
+        skeleton={
+          <>
+            <Skeleton className="h-48 rounded-card" />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
