@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { AppText, MenuImage } from '@/components/shared';
 import { useLineText } from '@/hooks/orders/useLineText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
 import type { SaleLine } from '@/lib/api/orders';
 
 export default function OrderLineRow({ line }: { line: SaleLine }) {
-  const { formatWon } = useFormatters();
+  const { formatWon, getLocalizedText } = useFormatters();
   const { getLineTitle } = useLineText();
-  const description = useLocalizedText()(line.description, line.descriptionEn);
+  const description = getLocalizedText(line, 'description');
   return (
     <View className="flex-row items-center gap-3">
       <MenuImage imageUrl={line.thumbnailUrl} tint={line.tint} />

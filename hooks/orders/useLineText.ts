@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
+import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { SaleLine } from '@/lib/api/orders';
 
 type NamedLine = Pick<SaleLine, 'name' | 'nameEn' | 'kind' | 'quantity'>;
 
 export function useLineText() {
   const { t } = useTranslation();
-  const localize = useLocalizedText();
+  const { getLocalizedText } = useFormatters();
 
   /** "카페 라떼 2잔" */
-  function getLineTitle({ name, nameEn, kind, quantity }: NamedLine): string {
-    const key = kind === 'drink' ? 'orders.line.drink' : 'orders.line.other';
-    return t(key, { name: localize(name, nameEn), quantity });
+  function getLineTitle(line: NamedLine): string {
+    const key = line.kind === 'drink' ? 'orders.line.drink' : 'orders.line.other';
+    return t(key, { name: getLocalizedText(line, 'name'), quantity: line.quantity });
   }
 
   /** "카페 라떼 2잔 외 1가지" */

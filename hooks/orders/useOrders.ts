@@ -7,7 +7,7 @@ import { createKeysetOptions } from '@/lib/api/pagination';
 import { isOrderOpen } from '@/lib/orders/progress';
 
 /** Other members' orders move the queue, and no message announces that. */
-const QUEUE_POLL_INTERVAL_MS = 30_000;
+export const QUEUE_POLL_INTERVAL_MS = 30_000;
 
 const getOrderKey = (orderId: string) => ['orders', orderId];
 

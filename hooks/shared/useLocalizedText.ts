@@ -1,7 +1,8 @@
 import { useFormatters } from './useFormatters';
 
-/** Returns the function that picks the current language's text of bilingual data from the API. */
-export function useLocalizedText(): (koreanText: string, englishText: string) => string {
+/** Returns a function that picks `name` or `nameEn`, say, by language, with Korean as fallback. */
+export function useLocalizedText() {
   const { language } = useFormatters();
-  return (koreanText, englishText) => (language === 'en' ? englishText : koreanText);
+  return (koreanText: string, englishText: string | null | undefined): string =>
+    language === 'en' && englishText ? englishText : koreanText;
 }

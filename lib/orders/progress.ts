@@ -2,6 +2,8 @@ import type { OrderDetail, OrderStatus, OrderSummary, QueueEstimate } from '@/li
 
 const OPEN_STATUSES: OrderStatus[] = ['placed', 'accepted', 'ready', 'out_for_delivery'];
 
+export type OrderOutcome = Pick<OrderSummary, 'status' | 'refundedAt'>;
+
 export interface ProgressStep {
   status: OrderStatus;
   state: 'done' | 'current' | 'pending' | 'failed';
@@ -17,7 +19,7 @@ export function isOrderAborted({ status }: { status: OrderStatus }): boolean {
 }
 
 /** A refund leaves a finished order's status as it was, so the screens name it themselves. */
-export function getDisplayStatus(order: OrderSummary): OrderStatus | 'refunded' {
+export function getDisplayStatus(order: OrderOutcome): OrderStatus | 'refunded' {
   return order.refundedAt && !isOrderAborted(order) ? 'refunded' : order.status;
 }
 

@@ -5,15 +5,13 @@ import OrderLineRow from '@/components/orders/OrderLineRow';
 import { AmountText, Divider, KeyValueRow, SurfaceCard } from '@/components/shared';
 import { useCardName } from '@/hooks/cards/useCardName';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
 import type { OrderDetail } from '@/lib/api/orders';
 import { formatPaymentMethod } from '@/lib/cards/paymentMethods';
 
 /** The lines of an order, and what each source paid. */
 export default function OrderReceipt({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
-  const { formatWon } = useFormatters();
-  const localize = useLocalizedText();
+  const { formatWon, getLocalizedText } = useFormatters();
   const getCardName = useCardName();
   const { coupon, card, payment } = order;
   return (
@@ -25,7 +23,7 @@ export default function OrderReceipt({ order }: { order: OrderDetail }) {
       <View className="-my-1">
         {coupon && (
           <KeyValueRow
-            label={localize(coupon.name, coupon.nameEn)}
+            label={getLocalizedText(coupon, 'name')}
             value={formatWon(-order.discount)}
             valueColor="primary"
           />

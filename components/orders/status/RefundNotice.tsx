@@ -10,7 +10,8 @@ export default function RefundNotice({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
   const sentences = [
-    order.cardAmount > 0 && t('orders.receipt.refund.card', { amount: formatWon(order.cardAmount) }),
+    order.cardAmount > 0 &&
+      t('orders.receipt.refund.card', { amount: formatWon(order.cardAmount) }),
     order.payment &&
       t('orders.receipt.refund.external', {
         amount: formatWon(order.externalAmount),

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import type { Checkout } from '@/hooks/orders/useCheckout';
+
+import CartCard from './CartCard';
+import type { CheckoutSheet } from './checkoutSheet';
+import CouponSelector from './CouponSelector';
+import EarnPreview from './EarnPreview';
+import PaySourceCard from './PaySourceCard';
+import QuoteTotals from './QuoteTotals';
+
+interface CheckoutSectionsProps {
+  checkout: Checkout;
+  onOpenSheet: (sheet: CheckoutSheet) => void;
+  /** The form's text fields. */
+  children: ReactNode;
+}
+
+export default function CheckoutSections({
+  checkout,
+  onOpenSheet,
+  children,
+}: CheckoutSectionsProps) {
+  const { quote, paySource } = checkout;
+  // Without a payment method, the server quotes a split as if the card paid alone.
+  const areSharesKnown = paySource.kind !== 'split' || paySource.methodChoice.paymentMethod;
+  return (
+    <>
+      <CartCard checkout={checkout} />
+      {quote && <CouponSelector quote={quote} />}
+      <PaySourceCard
+        paySource={paySource}
+        quote={areSharesKnown ? quote : undefined}
+        onOpenSheet={onOpenSheet}
+      />
+      {quote && areSharesKnown && (
+        <EarnPreview quote={quote} onTopup={() => onOpenSheet('topup')} />
+      )}
+      {children}
+      {quote && <QuoteTotals quote={quote} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+
+import { useApi } from '@/hooks/app/useApi';
+import { useCartStore } from '@/hooks/catalog/useCartStore';
+import { useDevicePosition } from '@/hooks/catalog/useDevicePosition';
+import { useMenu } from '@/hooks/catalog/useMenu';
+import { useStoreState } from '@/hooks/catalog/useStoreState';
+import { isConnectionError } from '@/lib/api/errors';
+import type { QuoteRequest } from '@/lib/api/orders';
+import { calculateDistanceM } from '@/lib/catalog/distance';
+import { createQuoteRequest } from '@/lib/orders/checkout';
+
+import { QUEUE_POLL_INTERVAL_MS } from './useOrders';
+import { usePaySource } from './usePaySource';
+
+function useQuote(request: QuoteRequest | null) {
+  const api = useApi();
+  return useQuery({
+    // The store's id is an element of the key, so that the store's own messages refetch it.
+    queryKey: ['orderQuote', request?.storeId, request],
+    queryFn: request ? () => api.orders.getQuote(request) : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    refetchInterval: QUEUE_POLL_INTERVAL_MS,
+    meta: { topics: ['card', 'coupon', 'menu', 'store'] },
+  });
+}
+
+/** The cart with its store and pay source, and the server's quote for them. */
+export function useCheckout() {
+  const cart = useCartStore((state) => state);
+  const menuQuery = useMenu();
+  const storeQuery = useStoreState(cart.storeId);
+  const store = storeQuery.data?.store;
+  const { position } = useDevicePosition();
+  const paySource = usePaySource(!store?.cardExcluded);
+
+  const cartRequest = createQuoteRequest(cart);
+  const request =
+    cartRequest && store && paySource.cardsQuery.data
+      ? { ...cartRequest, ...paySource.requestFields }
+      : null;
+  const quoteQuery = useQuote(request);
+  const origin = cart.mode === 'delivery' ? cart.address : position;
+
+  const queries = [menuQuery, paySource.cardsQuery, ...(cart.storeId ? [storeQuery] : [])];
+  const missingQueries = queries.filter((query) => !query.data);
+  const connectionError = isConnectionError(quoteQuery.error) ? quoteQuery.error : null;
+
+  return {
+    isLoading: missingQueries.length > 0 || (quoteQuery.isLoading && !quoteQuery.isFetched),
+    /** Set when checkout cannot be shown at all. A refused quote is `quoteQuery.error`. */
+    loadError: connectionError ?? missingQueries.find((query) => query.error)?.error,
+    reload: () =>
+      Promise.all(
+        [...missingQueries, ...(request ? [quoteQuery] : [])].map((query) => query.refetch()),
+      ),
+    cart,
+    store,
+    distanceM: store && origin ? calculateDistanceM(origin, store) : null,
+    paySource,
+    request,
+    quoteQuery,
+    quote: request && !quoteQuery.error ? quoteQuery.data : undefined,
+  };
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;
