@@ -41,6 +41,11 @@ def require_pattern(pattern: str, description: str) -> validate.Regexp:
 
 
 API_KEY_FORMAT = require_pattern(r"[!-~]+\Z", "ASCII with no spaces")
+# Without that parameter, Celery accepts any certificate.
+REDIS_URL_FORMAT = require_pattern(
+    "redis://|rediss://.*[?&]ssl_cert_reqs=required",
+    "a redis:// URL, or a rediss:// URL with ?ssl_cert_reqs=required",
+)
 
 
 class EnvironmentSchema(Schema):
@@ -53,9 +58,7 @@ class EnvironmentSchema(Schema):
         required=True, validate=require_pattern(r"postgresql(\+psycopg)?://", "a postgresql:// URL")
     )
     database_pool_size = fields.Integer(validate=validate.Range(min=1))
-    redis_url = fields.String(
-        required=True, validate=require_pattern("rediss?://", "a redis:// or rediss:// URL")
-    )
+    redis_url = fields.String(required=True, validate=REDIS_URL_FORMAT)
     redis_key_prefix = fields.String()
     jwt_secret_key = fields.String(required=True, validate=validate_secret)
     credential_key = fields.String(required=True, validate=validate_secret)

@@ -44,6 +44,7 @@ def build_logging_config(level: str) -> dict[str, Any]:
         "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
         "root": {"level": level, "handlers": ["console"]},
         "loggers": {
+            "alembic.runtime.plugins": {"level": "WARNING"},
             "gunicorn.error": {"handlers": [], "propagate": True},
             # Its lines hold the URL, which can hold a claim code or a searched phone number.
             "gunicorn.access": {"handlers": [], "propagate": False, "level": "ERROR"},

@@ -9,11 +9,11 @@ SENSITIVE_TEXT = re.compile(
     | (?<=DETAIL:).+                                     # PostgreSQL's copy of a row's values
     | eyJ[\w.-]+                                         # access token
     | [\w.+-]{1,64}(?:@|%40)[\w-]+(?:\.[\w-]+)+          # e-mail address
-    | (?:(?<=/g/)|(?<=/gifts/))[\w-]{21}(?![\w-])        # gift claim code
+    | (?:(?<=/g/)|(?<=/gifts/))[A-Za-z0-9]{21}\b         # gift claim code
     | (?<=://)[^\s/@]{1,200}(?=@)                        # user and password of a URL
     | \b[0-9a-f]{64}\b                                   # PIN digest
     | \+?\d{2,4}(?:[ .-]\d{3,4}){2,3}                    # phone or card number in groups
-    | (?<!\d:)(?<!\d)\+?\d{6,}                           # code, PIN or number, but no line:column
+    | (?<!\d[:.])(?<!\d)\+?\d{6,}                        # code, PIN or number, but no column or fraction
     """,
     re.VERBOSE | re.ASCII,
 )

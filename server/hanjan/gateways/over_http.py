@@ -1,5 +1,6 @@
 """The operator's payment and SMS gateways. docs/operations.md has their contracts."""
 
+import logging
 from typing import Any
 from uuid import UUID
 
@@ -13,10 +14,18 @@ from hanjan.gateways.protocols import (
     RegisteredPaymentMethod,
 )
 
+logger = logging.getLogger(__name__)
+
 # Together below the app's 15 seconds, so that the member gets the server's answer.
 CONNECT_TIMEOUT_SECONDS = 3
 READ_TIMEOUT_SECONDS = 10
 MAX_IDLE_CONNECTIONS = 100
+
+
+def report_failure(message: str) -> GatewayUnavailableError:
+    """Log the cause, which is lost when a service turns the error into a refusal for the member."""
+    logger.warning("Gateway failure: %s", message)
+    return GatewayUnavailableError(message)
 
 
 class GatewayClient:
@@ -36,10 +45,10 @@ class GatewayClient:
                 method, self.base_url + path, json=body, timeout=self.timeout, allow_redirects=False
             )
             if response.status_code != requests.codes.ok:
-                raise GatewayUnavailableError(f"{method} {path} answered {response.status_code}.")
+                raise report_failure(f"{method} {path} answered {response.status_code}.")
             return response.json()
         except requests.RequestException as error:
-            raise GatewayUnavailableError(f"{method} {path} failed: {type(error).__name__}.") from error
+            raise report_failure(f"{method} {path} failed: {type(error).__name__}.") from error
 
 
 class HttpPaymentGateway:
@@ -52,7 +61,7 @@ class HttpPaymentGateway:
         match self.client.send_request("PUT", f"/registrations/{registration_id}", {"returnUrl": return_url}):
             case {"pageUrl": str(page_url)}:
                 return page_url
-        raise GatewayUnavailableError(f"The answer for registration {registration_id} has no pageUrl.")
+        raise report_failure(f"The answer for registration {registration_id} has no pageUrl.")
 
     def get_registration(self, registration_id: UUID) -> RegisteredPaymentMethod | None:
         match self.client.send_request("GET", f"/registrations/{registration_id}"):
@@ -60,7 +69,7 @@ class HttpPaymentGateway:
                 return RegisteredPaymentMethod(token, label, last4)
             case {"status": "pending"}:
                 return None
-        raise GatewayUnavailableError(f"The answer for registration {registration_id} is malformed.")
+        raise report_failure(f"The answer for registration {registration_id} is malformed.")
 
     def charge(self, payment_id: UUID, token: str, amount: int) -> None:
         body = {"token": token, "amount": amount, "currency": "KRW"}
@@ -69,7 +78,7 @@ class HttpPaymentGateway:
                 return
             case {"status": "declined"}:
                 raise ChargeDeclinedError
-        raise GatewayUnavailableError(f"The answer for charge {payment_id} has no known status.")
+        raise report_failure(f"The answer for charge {payment_id} has no known status.")
 
     def cancel(self, payment_id: UUID) -> None:
         match self.client.send_request("PUT", f"/charges/{payment_id}/cancellation"):
@@ -77,7 +86,7 @@ class HttpPaymentGateway:
                 return
             case {"status": "refused"}:
                 raise CancellationRefusedError
-        raise GatewayUnavailableError(f"The answer for cancellation {payment_id} has no known status.")
+        raise report_failure(f"The answer for cancellation {payment_id} has no known status.")
 
 
 class HttpSmsGateway:
@@ -88,4 +97,4 @@ class HttpSmsGateway:
         match self.client.send_request("POST", "/messages", {"to": phone, "body": body}):
             case {"status": "accepted"}:
                 return
-        raise GatewayUnavailableError("The SMS gateway did not accept the message.")
+        raise report_failure("The SMS gateway did not accept the message.")

@@ -6,6 +6,7 @@ from unittest.mock import patch
 import pytest
 from PIL import ExifTags, Image
 
+from hanjan.extensions import db
 from hanjan.gateways.files import DiskFileStorage
 from hanjan.gateways.protocols import GatewayUnavailableError
 from hanjan.services.images import MAX_IMAGE_BYTES
@@ -120,6 +121,24 @@ def test_storage_failure_keeps_the_old_photo(member_client, old_photo_url):
 
     assert response.status_code == HTTPStatus.SERVICE_UNAVAILABLE
     assert member_client.get(old_photo_url).status_code == HTTPStatus.OK
+
+
+def test_upload_holds_no_database_transaction_while_the_file_is_stored(member_client):
+    transaction_states = []
+
+    with patch.object(
+        DiskFileStorage, "save", lambda *_: transaction_states.append(db.session().in_transaction())
+    ):
+        upload_photo(member_client)
+
+    assert transaction_states == [False]
+
+
+def test_each_member_is_limited_to_30_uploads_an_hour(member_client, staff_client):
+    status_codes = [upload_photo(member_client).status_code for _ in range(31)]
+
+    assert status_codes.index(HTTPStatus.TOO_MANY_REQUESTS) == 30
+    assert upload_photo(staff_client).status_code == HTTPStatus.OK
 
 
 def test_replaced_photo_is_deleted(member_client, old_photo_url):

@@ -49,7 +49,7 @@ def delete_account(user_id: UUID, bank_account: BankAccount | None) -> User:
 def resolve_pending_deletion(cash_out: CashOut) -> None:
     """Complete or undo the deletion that `cash_out` belongs to, after it was paid or rejected.
 
-    A refund can reach a card while the cash-out waits. That money restores the account too.
+    Any money that reached the account while the cash-out waited restores it too.
     """
     if cash_out.card_id is not None:
         return

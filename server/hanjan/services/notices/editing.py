@@ -1,6 +1,6 @@
 """Operators' changes to notices and level benefits."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -44,7 +44,7 @@ def search_notices(search_text: str, page: PageRequest) -> Page[Notice]:
 
 
 def create_notice(actor_id: UUID, notice_input: NoticeInput) -> Notice:
-    values = asdict(notice_input) | {"published_at": notice_input.published_at or get_current_time()}
+    values = asdict(replace(notice_input, published_at=notice_input.published_at or get_current_time()))
     notice = Notice(**values)
     db.session.add(notice)
     record_audit_entry(actor_id, "notice.create", notice.id, **values)
@@ -54,7 +54,7 @@ def create_notice(actor_id: UUID, notice_input: NoticeInput) -> Notice:
 
 def update_notice(actor_id: UUID, notice_id: UUID, notice_input: NoticeInput) -> Notice:
     notice = lock_row(Notice, notice_id)
-    values = asdict(notice_input) | {"published_at": notice_input.published_at or notice.published_at}
+    values = asdict(replace(notice_input, published_at=notice_input.published_at or notice.published_at))
     update_with_audit_entry(actor_id, "notice.update", notice, values)
     publish_to_everyone(Topic.NOTICE)
     return notice
