@@ -59,7 +59,13 @@ export default function NewIdentifierStep({ kind, onCodesSent }: NewIdentifierSt
       >
         <AppText color="textMuted">{t(`account.identifier.${mode}Hint`)}</AppText>
         <form.AppField name="identifier" validators={validators}>
-          {(field) => <field.TextField {...inputProps} autoFocus />}
+          {(field) => (
+            <field.TextField
+              {...inputProps}
+              label={t(`account.identifier.${kind}.new`)}
+              autoFocus
+            />
+          )}
         </form.AppField>
         {mode === 'change' && (
           <form.AppField name="currentIdentifier">

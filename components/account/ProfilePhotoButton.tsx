@@ -16,7 +16,7 @@ export default function ProfilePhotoButton({ size }: { size: number }) {
     <>
       <ScalePressable aria-label={t('account.photo.change')} onPress={() => setIsSheetOpen(true)}>
         <Avatar name={nickname} photoUrl={photoUrl} size={size} />
-        <View className="absolute -bottom-0.5 -right-0.5 size-7 items-center justify-center rounded-full border-2 border-canvas bg-inverse">
+        <View className="absolute -bottom-1 -right-1 size-[26px] items-center justify-center rounded-full border-2 border-canvas bg-inverse">
           <Icon name="camera" size={12} color="onInverse" />
         </View>
       </ScalePressable>

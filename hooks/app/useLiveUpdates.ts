@@ -19,7 +19,12 @@ export function useLiveUpdates(): void {
   const isNetworkConnected = useStore(connectionStore, (state) => state.isNetworkConnected);
 
   useEffect(
-    () => push.onMessage(({ topic }) => void invalidateTopics(queryClient, [topic])),
+    () =>
+      push.onMessage(({ topic, storeId }) => {
+        // Every phone hears of one store's sold-out item or pause; few of them show that store.
+        const isBroadcast = topic === 'store' || topic === 'menu';
+        void invalidateTopics(queryClient, [topic], isBroadcast ? storeId : undefined);
+      }),
     [push, queryClient],
   );
 

@@ -48,9 +48,15 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-export function invalidateTopics(queryClient: QueryClient, topics: ChangeTopic[]): Promise<void> {
+/** With `storeId`, only the queries whose key contains it are refetched. */
+export function invalidateTopics(
+  queryClient: QueryClient,
+  topics: ChangeTopic[],
+  storeId = '',
+): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: (query) => query.meta?.topics?.some((topic) => topics.includes(topic)) ?? false,
+    predicate: ({ meta, queryHash }) =>
+      topics.some((topic) => meta?.topics?.includes(topic)) && queryHash.includes(storeId),
   });
 }
 

@@ -1,5 +1,6 @@
 import { RootStack } from '@/navigation/RootStack';
 import ChangeIdentifierScreen from '@/screens/account/ChangeIdentifierScreen';
+import ConsoleStorePickerScreen from '@/screens/account/ConsoleStorePickerScreen';
 import DeleteAccountScreen from '@/screens/account/DeleteAccountScreen';
 import DevicesScreen from '@/screens/account/DevicesScreen';
 import EditProfileScreen from '@/screens/account/EditProfileScreen';
@@ -26,5 +27,6 @@ export const accountScreens = (
     <RootStack.Screen name="LegalDocument" component={LegalDocumentScreen} />
     <RootStack.Screen name="Licenses" component={LicensesScreen} />
     <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <RootStack.Screen name="ConsoleStorePicker" component={ConsoleStorePickerScreen} />
   </RootStack.Group>
 );

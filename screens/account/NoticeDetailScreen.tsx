@@ -17,7 +17,7 @@ import type { RootScreenProps } from '@/types/navigation';
 
 export default function NoticeDetailScreen({ route }: RootScreenProps<'NoticeDetail'>) {
   const { t } = useTranslation();
-  const { language, formatFullDate } = useFormatters();
+  const { formatFullDate, getLocalizedText } = useFormatters();
   const { browser } = useDeviceServices();
   const query = useNotice(route.params.noticeId);
   const linkUrl = query.data?.linkUrl;
@@ -42,13 +42,13 @@ export default function NoticeDetailScreen({ route }: RootScreenProps<'NoticeDet
         {(notice) => (
           <SurfaceCard isPadded={false} className="gap-4 p-5">
             <AppText variant="heading2" role="heading">
-              {language === 'en' ? notice.titleEn : notice.title}
+              {getLocalizedText(notice, 'title')}
             </AppText>
             <AppText variant="bodySmall" color="textMuted" className="-mt-2.5">
               {notice.isPinned ? t('account.notices.pinned') : formatFullDate(notice.publishedAt)}
             </AppText>
             <Divider />
-            <AppText selectable>{language === 'en' ? notice.bodyEn : notice.body}</AppText>
+            <AppText selectable>{getLocalizedText(notice, 'body')}</AppText>
           </SurfaceCard>
         )}
       </QueryView>

@@ -14,7 +14,7 @@ function getAppearance({ isPinned, isFeatured }: Schema<'Notice'>) {
 
 export default function NoticeListScreen({ navigation }: RootScreenProps<'Notices'>) {
   const { t } = useTranslation();
-  const { language, formatFullDate } = useFormatters();
+  const { formatFullDate, getLocalizedText } = useFormatters();
   const notices = useNotices();
 
   return (
@@ -24,7 +24,7 @@ export default function NoticeListScreen({ navigation }: RootScreenProps<'Notice
         renderItem={(notice) => (
           <ListRow
             {...getAppearance(notice)}
-            title={language === 'en' ? notice.titleEn : notice.title}
+            title={getLocalizedText(notice, 'title')}
             subtitle={
               notice.isPinned ? t('account.notices.pinned') : formatFullDate(notice.publishedAt)
             }

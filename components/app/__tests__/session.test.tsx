@@ -18,7 +18,7 @@ import type { StackRoute } from '@/testing/routes';
 const MY_PAGE: StackRoute[] = [{ name: 'MemberTabs', params: { screen: 'MyPage' } }];
 const CARDS: StackRoute[] = [{ name: 'MemberTabs', params: { screen: 'Cards' } }];
 const CARD_NAME = '첫 회원의 카드';
-const CARD_LIST = buildCardList({ items: [buildCardSummary({ nickname: CARD_NAME })] });
+const CARD_LIST = buildCardList([buildCardSummary({ nickname: CARD_NAME })]);
 const CACHE_WRITE_DELAY_MS = 2_000;
 
 async function signOut() {
@@ -101,7 +101,7 @@ test('nothing of a member who signed out with a request in flight is shown to th
     'POST /auth/code': CODE_LIMITS,
     'POST /auth/verify': { accessToken: 'second-token', user: secondMember },
     'GET /me': secondMember,
-    'GET /cards': buildCardList({ items: [] }),
+    'GET /cards': buildCardList([]),
   });
   await enterText('휴대폰 번호', '01023456789');
   await pressControl('인증번호 받기');

@@ -46,7 +46,7 @@ describe('identifiers', () => {
       routes: [{ name: 'Settings' }, { name: 'ChangeIdentifier', params: { kind: 'phone' } }],
       responses: { 'POST /auth/code': CODE_LIMITS, 'POST /me/identifiers': buildUser() },
     });
-    await enterText('휴대폰 번호', '01099998888');
+    await enterText('새 휴대폰 번호', '01099998888');
     await pressControl('인증번호 받기');
     return app;
   }
