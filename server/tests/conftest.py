@@ -1,4 +1,5 @@
 import logging
+import secrets
 from dataclasses import replace
 
 import flask_migrate
@@ -20,8 +21,17 @@ from tests.support.database import reset_database
 def config():
     """A database of this process's own, limits on Redis, and tasks that run as soon as they are sent."""
     with use_temporary_database(DATABASE_URL, "test") as database_url:
-        key_prefix = get_database_name(database_url)
-        yield replace(DEV_CONFIG, database_url=database_url, broker_url=None, redis_key_prefix=key_prefix)
+        config = replace(
+            DEV_CONFIG,
+            database_url=database_url,
+            broker_url=None,
+            redis_key_prefix=get_database_name(database_url),
+            # The production entry, which some tests start on this database, refuses the dev keys.
+            jwt_secret_key=secrets.token_hex(32),
+            credential_key=secrets.token_hex(32),
+        )
+        yield config
+        delete_redis_keys(config)
 
 
 @pytest.fixture(scope="session")

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dev.seed.accounts import seed_accounts
 from dev.seed.cards import seed_cards
 from dev.seed.catalog import seed_catalog
+from dev.seed.chain_activity import seed_chain_activity
 from dev.seed.gifts import seed_gifts
 from dev.seed.history import seed_history
 from dev.seed.notices import seed_notices
@@ -23,6 +24,7 @@ def seed_database() -> None:
         seed_accounts()
         seed_cards()
     seed_history()
+    seed_chain_activity()
     seed_gifts()
     seed_notices()
     db.session.commit()

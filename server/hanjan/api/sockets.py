@@ -12,7 +12,7 @@ from jwt import PyJWTError
 from marshmallow import ValidationError
 
 from hanjan.api.common.access import StaffStoreQuerySchema, resolve_staff_store_id
-from hanjan.config import REDIS_TIMEOUTS, Config
+from hanjan.config import Config
 from hanjan.errors.base import ApplicationError
 from hanjan.extensions import db
 from hanjan.models.accounts import Role
@@ -20,6 +20,8 @@ from hanjan.services.accounts.sessions import find_socket_session, register_sock
 from hanjan.services.events import get_store_room, get_user_room
 
 MAX_MESSAGE_BYTES = 4096
+# Short, because a payment publishes up to ten events and each is tried twice.
+PUBLISH_TIMEOUTS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 
 
 def init_sockets(app: Flask, config: Config) -> None:
@@ -42,7 +44,9 @@ def init_sockets(app: Flask, config: Config) -> None:
         return
     # Publishing needs a timeout so that a hung Redis cannot block a request. The listener must not
     # have one, or it drops events while it reconnects.
-    manager = socketio.RedisManager(config.broker_url, channel, write_only=True, redis_options=REDIS_TIMEOUTS)
+    manager = socketio.RedisManager(
+        config.broker_url, channel, write_only=True, redis_options=PUBLISH_TIMEOUTS
+    )
     app.extensions["event_publisher"] = socketio.Server(client_manager=manager, async_mode="threading")
 
 

@@ -5,7 +5,9 @@ from typing import Any
 from uuid import UUID
 
 import flask_smorest
+from flask import Request
 from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
 
 from hanjan.api.common.access import (
     AccessRule,
@@ -17,11 +19,22 @@ from hanjan.api.common.access import (
 )
 from hanjan.api.common.idempotency import KeyHeaderSchema, run_idempotently
 from hanjan.casing import to_camel_case
+from hanjan.errors.common import BadRequestError
 from hanjan.models.accounts import Role
+
+
+class RequestParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError) as error:
+            raise BadRequestError("The JSON body is nested too deeply or has too long a number.") from error
 
 
 class Blueprint(flask_smorest.Blueprint):
     """Refuses a view with no access rule, and names each OpenAPI operation after its view."""
+
+    ARGUMENTS_PARSER = RequestParser()
 
     def add_url_rule(self, rule: str, endpoint: str | None, view_func: View, **options: Any) -> None:
         access_rule = getattr(view_func, "access_rule", None)

@@ -52,7 +52,6 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApplicationError, create_error_response)
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
-    app.register_error_handler(RecursionError, handle_deep_nesting)
     for error_class in DEPENDENCY_ERRORS:
         app.register_error_handler(error_class, handle_dependency_error)
 
@@ -94,10 +93,6 @@ def handle_http_error(error: HTTPException) -> Response:
 def handle_rate_limit(_error: RateLimitExceeded) -> Response:
     reset_time = max(limit.reset_at for limit in limiter.current_limits if limit.breached)
     return create_error_response(RateLimitedError(max(1, math.ceil(reset_time - time.time()))))
-
-
-def handle_deep_nesting(_error: RecursionError) -> Response:
-    return create_error_response(BadRequestError("The JSON body is nested too deeply."))
 
 
 def handle_dependency_error(error: Exception) -> Response:
