@@ -58,7 +58,8 @@ def search_employees(search: MemberSearch) -> Page[MemberSummary]:
         User.status != UserStatus.DELETED,
         _match_members(search) | User.store_id.in_(store_ids),
     )
-    return _add_store_names(fetch_page(query, search))
+    # Sorting by id would scan all members from the newest, instead of using the employees' index.
+    return _add_store_names(fetch_page(query, search, User.created_at))
 
 
 def find_cards(digits: str) -> Page[CardDetail]:

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Divider,
+  FieldGroup,
+  InlineNotice,
+  StampGrid,
+  Stepper,
+  SurfaceCard,
+  useBoundField,
+} from '@/components/shared';
+import { STAMPS_PER_COUPON } from '@/constants/rewards';
+
+const MAX_STAMP_CHANGE = 24;
+
+/** A form field for a signed number of stamps, with the stamp card as it would then look. */
+export default function StampChangeField({ stampCount }: { stampCount: number }) {
+  const { t } = useTranslation();
+  const { value, onChange, error } = useBoundField<number>();
+  const total = stampCount + value;
+  const couponCount = Math.floor(total / STAMPS_PER_COUPON);
+  return (
+    <FieldGroup label={t('admin.stamps.preview')} error={error}>
+      <SurfaceCard className="gap-3.5">
+        <StampGrid count={total % STAMPS_PER_COUPON} />
+        <Divider />
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <AppText variant="bodyStrong">
+              {t(value < 0 ? 'admin.stamps.remove' : 'admin.stamps.add', {
+                count: Math.abs(value),
+              })}
+            </AppText>
+            <AppText variant="bodySmall" color="textMuted">
+              {t('admin.stamps.result', { before: stampCount, after: total % STAMPS_PER_COUPON })}
+            </AppText>
+          </View>
+          <Stepper
+            label={t('admin.member.stamps')}
+            value={value}
+            onChange={onChange}
+            min={-stampCount}
+            max={MAX_STAMP_CHANGE}
+          />
+        </View>
+        {couponCount > 0 && (
+          <InlineNotice
+            tone="reward"
+            icon="gift"
+            message={t('admin.stamps.coupons', { count: couponCount })}
+          />
+        )}
+      </SurfaceCard>
+    </FieldGroup>
+  );
+}

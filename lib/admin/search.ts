@@ -1,0 +1,12 @@
+import { extractDigits } from '@/lib/format';
+
+const CARD_NUMBER_LENGTH = 16;
+
+/** Returns the card number if `query` is one, or a barcode, however it is spaced. */
+export function findCardNumber(query: string): string | null {
+  const digits = extractDigits(query);
+  const hasLetters = /[a-z가-힣]/i.test(query);
+  return digits.length >= CARD_NUMBER_LENGTH && !hasLetters
+    ? digits.slice(0, CARD_NUMBER_LENGTH)
+    : null;
+}
