@@ -40,6 +40,7 @@ class Deployment:
     environment: dict[str, str]
     gateway: GatewayServer
     python_path: Path = Path(sys.executable)
+    wsgi_app: str = "hanjan.wsgi:app"
 
     def run_module(self, *arguments: str) -> subprocess.CompletedProcess[str]:
         return subprocess.run(
@@ -67,7 +68,7 @@ class Deployment:
         listener = socket.create_server(("127.0.0.1", port))
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         options = [f"--bind=fd://{listener.fileno()}", f"--workers={worker_count}"]
-        arguments = ["gunicorn", "--config=python:hanjan.gunicorn_config", *options]
+        arguments = ["gunicorn", "--config=python:hanjan.gunicorn_config", *options, self.wsgi_app]
         with listener, self._run_process(arguments, pass_fds=(listener.fileno(),)) as process:
             # With this copy closed, a request fails at once if gunicorn exits.
             listener.close()
