@@ -17,7 +17,7 @@ from hanjan.services.audit_log.recording import record_audit_entry
 @click.argument("identifier")
 @click.option("--nickname", default="운영자", show_default=True, help="Used if the account is new.")
 @with_appcontext
-def command(identifier: str, nickname: str) -> None:
+def create_operator(identifier: str, nickname: str) -> None:
     """Make the account with this phone number or e-mail address an operator, creating it if needed."""
     identifier = parse_argument(Identifier(), identifier, "IDENTIFIER")
     nickname = parse_argument(Nickname(), nickname, "--nickname")
@@ -37,3 +37,6 @@ def parse_argument(field: Text, value: str, argument_name: str) -> str:
         return field.deserialize(value)
     except ValidationError as error:
         raise click.BadParameter(" ".join(map(str, error.messages)), param_hint=argument_name) from error
+
+
+command = create_operator

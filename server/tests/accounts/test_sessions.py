@@ -15,21 +15,21 @@ from tests.support.database import count_queries, count_rows, list_rows
 from tests.support.tasks import run_task
 
 
-def authorize(response):
+def create_bearer_headers(response):
     return {"Authorization": f"Bearer {response.json['accessToken']}"}
 
 
 def test_token_expires_after_30_days(sign_in_by_code, anonymous_client, member, clock):
-    headers = authorize(sign_in_by_code(member.phone))
+    headers = create_bearer_headers(sign_in_by_code(member.phone))
     clock.shift(timedelta(days=30, seconds=1))
 
     assert anonymous_client.get("/me", headers=headers).json["code"] == "UNAUTHENTICATED"
 
 
 def test_refresh_renews_the_session_for_30_days(app, sign_in_by_code, anonymous_client, member, clock):
-    headers = authorize(sign_in_by_code(member.phone))
+    headers = create_bearer_headers(sign_in_by_code(member.phone))
     clock.shift(timedelta(days=29))
-    headers = authorize(anonymous_client.post("/auth/refresh", headers=headers))
+    headers = create_bearer_headers(anonymous_client.post("/auth/refresh", headers=headers))
     clock.shift(timedelta(days=29))
 
     run_task(app, "accounts.purge_sessions")
