@@ -58,12 +58,12 @@ function CouponStub(props: CouponCardProps) {
         <GradientView gradient={gradient} className="absolute inset-0 rounded-l-card" />
       )}
       <StubContent {...props} color={props.isInactive ? 'textMuted' : color} />
-      <View className="absolute -bottom-[9px] -right-[9px] -top-[9px] items-center justify-between">
-        <View className="h-[18px] w-[18px] rounded-full bg-canvas" />
+      <View className="absolute -bottom-px -right-[9px] -top-px items-center justify-between">
+        <View className="h-2.5 w-[18px] rounded-b-full bg-canvas" />
         {Array.from({ length: DASH_COUNT }, (_, index) => (
           <View key={index} className="h-[5px] w-[3px] rounded-full bg-surface" />
         ))}
-        <View className="h-[18px] w-[18px] rounded-full bg-canvas" />
+        <View className="h-2.5 w-[18px] rounded-t-full bg-canvas" />
       </View>
     </View>
   );

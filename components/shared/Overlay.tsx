@@ -73,7 +73,12 @@ function OverlayBody({
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles[placement], !isOpen && styles.inert]}>
         {/* Every overlay has a labelled button that closes it, so a screen reader skips this. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrimButton]}
+        />
         <Animated.View style={[styles.panel, panelStyle]} onAccessibilityEscape={onClose}>
           <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
         </Animated.View>
@@ -109,5 +114,6 @@ const styles = StyleSheet.create({
   bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   panel: { width: '100%', maxWidth: 430, flexShrink: 1, pointerEvents: 'box-none' },
+  scrimButton: { outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
 });

@@ -28,7 +28,10 @@ export function useBoardAlerts(): void {
     const { newOrders, arrivals } = findBoardAlerts(previous, orders);
     const messages = [
       newOrders.length > 0 &&
-        t('staff.alert.newOrders', { count: newOrders.length, pickupNo: newOrders[0]?.pickupNo }),
+        t('staff.alert.newOrders', {
+          count: newOrders.length,
+          pickupNumbers: newOrders.map(({ pickupNo }) => pickupNo).join(', '),
+        }),
       ...arrivals.map(({ pickupNo, plate }) => t('staff.alert.arrival', { pickupNo, plate })),
     ].filter(Boolean);
     if (messages.length > 0) raiseAlert(messages.join('\n'));

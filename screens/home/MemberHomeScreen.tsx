@@ -26,14 +26,14 @@ export default function MemberHomeScreen() {
       header={<HomeHeader unreadCount={query.data?.unreadNotificationCount ?? 0} />}
       onRefresh={query.refetch}
     >
-      {isOnline || !query.data ? <HomeGreeting /> : <NetworkStatusBanner className="-mt-2.5" />}
+      {isOnline || !query.data ? <HomeGreeting /> : <NetworkStatusBanner className="-mt-2" />}
       <QueryView query={query} skeleton={<HomeSkeleton />} isStaleNoticeHidden={!isOnline}>
         {(home) => (
           <>
             {home.openOrders.map((order) => (
               <OpenOrderCard key={order.id} order={order} />
             ))}
-            <WaitingGiftCard gifts={home.waitingGifts} />
+
             {home.mainCard ? (
               <MainCardPanel
                 card={home.mainCard}
@@ -44,6 +44,7 @@ export default function MemberHomeScreen() {
               <NoCardPanel />
             )}
             <HomeShortcuts couponCount={home.couponCount} />
+            <WaitingGiftCard gifts={home.waitingGifts} />
             <RewardSummaryCard user={home.user} />
             {home.lastOrder && <LastOrderCard order={home.lastOrder} />}
             <RecommendedMenu items={home.recommendations} />
