@@ -1,30 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingTabBar } from '@/components/shared';
-import { useIsOnline } from '@/hooks/app/useConnection';
+import MemberTabBar from '@/components/pay/MemberTabBar';
 import MyPageScreen from '@/screens/account/MyPageScreen';
 import CardListScreen from '@/screens/cards/CardListScreen';
 import OrderModeScreen from '@/screens/catalog/OrderModeScreen';
 import MemberHomeScreen from '@/screens/home/MemberHomeScreen';
-import type { MemberTabParamList, RootScreenProps } from '@/types/navigation';
+import type { MemberTabParamList } from '@/types/navigation';
 
 const Tabs = createBottomTabNavigator<MemberTabParamList>();
-const TAB_ICONS = { Home: 'home', Order: 'coffee', Cards: 'credit-card', MyPage: 'user' } as const;
 
-export default function MemberTabs({ navigation }: RootScreenProps<'MemberTabs'>) {
+export default function MemberTabs() {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const payAction = {
-    label: t('app.tabs.pay'),
-    onPress: () => navigation.navigate('PaySheet'),
-    isOffline: !isOnline,
-  };
 
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <FloatingTabBar {...props} icons={TAB_ICONS} payAction={payAction} />}
+      tabBar={(props) => <MemberTabBar {...props} />}
     >
       <Tabs.Screen
         name="Home"

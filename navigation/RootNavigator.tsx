@@ -31,7 +31,8 @@ export default function RootNavigator({ initialState }: RootNavigatorProps) {
       {user ? (
         <SignedInScope key={user.id} user={user}>
           <AppLockGate>
-            <SignedInNavigator initialState={initialState} />
+            {/* A role decides which screens exist, so a new role starts on its own tabs. */}
+            <SignedInNavigator key={user.role} initialState={initialState} />
           </AppLockGate>
         </SignedInScope>
       ) : (

@@ -13,7 +13,6 @@ import { counterScreens } from './groups/counterScreens';
 import { couponsScreens } from './groups/couponsScreens';
 import { editorsScreens } from './groups/editorsScreens';
 import { giftsScreens } from './groups/giftsScreens';
-import { homeScreens } from './groups/homeScreens';
 import { ordersScreens } from './groups/ordersScreens';
 import { staffScreens } from './groups/staffScreens';
 import MemberTabs from './MemberTabs';
@@ -38,7 +37,6 @@ export default function SignedInNavigator({ initialState }: SignedInNavigatorPro
       >
         <RootStack.Screen name="MemberTabs" component={MemberTabs} />
         {accountScreens}
-        {homeScreens}
         {couponsScreens}
         {cardsScreens}
         {catalogScreens}

@@ -6,29 +6,23 @@ import type { ResponseBody } from '@/lib/api/types';
 
 type Blocker = ResponseBody<'GET /me/deletion'>['blockers'][number];
 
-/** The screen on which the member can resolve a blocker. The others resolve by waiting. */
-const BLOCKER_ROUTES: Partial<Record<Blocker, 'OrderHistory' | 'GiftList'>> = {
-  open_order: 'OrderHistory',
-  unclaimed_gift: 'GiftList',
-};
-
 export default function DeletionBlockers({ blockers }: { blockers: Blocker[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The other blockers have no screen on which the member could resolve them.
+  const screenOpeners: Partial<Record<Blocker, () => void>> = {
+    open_order: () => navigation.navigate('OrderHistory'),
+    unclaimed_gift: () => navigation.navigate('GiftList', { tab: 'sent' }),
+  };
 
   return blockers.map((blocker) => {
-    const routeName = BLOCKER_ROUTES[blocker];
+    const onPress = screenOpeners[blocker];
     return (
       <InlineNotice
         key={blocker}
         tone="danger"
         message={t(`account.deletion.blockers.${blocker}`)}
-        action={
-          routeName && {
-            label: t('account.signUp.view'),
-            onPress: () => navigation.navigate(routeName),
-          }
-        }
+        action={onPress && { label: t('account.signUp.view'), onPress }}
       />
     );
   });

@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Schema } from '@/lib/api/types';
 
 type InboxNotification = Schema<'Notification'>;
-type Target = 'order' | 'card' | 'gift' | 'coupon' | 'level' | 'devices';
+type Target = 'order' | 'card' | 'receivedGifts' | 'sentGifts' | 'coupon' | 'level' | 'devices';
 
 const KINDS: Record<InboxNotification['kind'], { icon: IconName; tone: Tone; target: Target }> = {
   order_ready: { icon: 'coffee', tone: 'primary', target: 'order' },
@@ -25,9 +25,9 @@ const KINDS: Record<InboxNotification['kind'], { icon: IconName; tone: Tone; tar
   cash_out_paid: { icon: 'check-circle', tone: 'success', target: 'card' },
   cash_out_rejected: { icon: 'x-circle', tone: 'danger', target: 'card' },
   card_frozen_by_operator: { icon: 'lock', tone: 'danger', target: 'card' },
-  gift_received: { icon: 'gift', tone: 'reward', target: 'gift' },
-  gift_claimed: { icon: 'gift', tone: 'success', target: 'gift' },
-  gift_refunded: { icon: 'corner-up-left', tone: 'secondary', target: 'gift' },
+  gift_received: { icon: 'gift', tone: 'reward', target: 'receivedGifts' },
+  gift_claimed: { icon: 'gift', tone: 'success', target: 'sentGifts' },
+  gift_refunded: { icon: 'corner-up-left', tone: 'secondary', target: 'sentGifts' },
   coupon_issued: { icon: 'tag', tone: 'reward', target: 'coupon' },
   coupon_expiring: { icon: 'clock', tone: 'reward', target: 'coupon' },
   level_reached: { icon: 'award', tone: 'reward', target: 'level' },
@@ -48,7 +48,8 @@ export default function NotificationRow({ notification }: { notification: InboxN
     else if (target === 'card' && targetId) navigation.navigate('CardDetail', { cardId: targetId });
     else if (target === 'coupon')
       navigation.navigate('Coupons', { couponId: targetId ?? undefined });
-    else if (target === 'gift') navigation.navigate('GiftList');
+    else if (target === 'receivedGifts') navigation.navigate('GiftList', { tab: 'received' });
+    else if (target === 'sentGifts') navigation.navigate('GiftList', { tab: 'sent' });
     else if (target === 'level') navigation.navigate('Membership');
     else if (target === 'devices') navigation.navigate('Devices');
     else navigation.navigate('MemberTabs', { screen: 'Cards' }, { pop: true });

@@ -8,7 +8,7 @@ import { useSignOut } from '@/hooks/account/useSignOut';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 
 interface LockViewProps {
-  onUnlock: () => Promise<void>;
+  onUnlock: () => void;
 }
 
 export default function LockView({ onUnlock }: LockViewProps) {
@@ -34,13 +34,7 @@ export default function LockView({ onUnlock }: LockViewProps) {
         </AppText>
       </View>
       <View className="gap-1 px-6" style={{ paddingBottom: bottomOffset + 8 }}>
-        {/* The promise is dropped, so that a prompt that never resolves leaves the button usable. */}
-        <Button
-          label={t('account.lock.unlock')}
-          icon="unlock"
-          variant="white"
-          onPress={() => void onUnlock()}
-        />
+        <Button label={t('account.lock.unlock')} icon="unlock" variant="white" onPress={onUnlock} />
         <TextButton label={t('account.lock.signInByCode')} color="white" onPress={signOut} />
       </View>
     </View>

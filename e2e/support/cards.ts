@@ -7,6 +7,7 @@ import type { StackRoute } from '@/testing/routes';
 
 import { type Account, addPaymentMethod, buyCard, postDevRoute, signInAs } from './accounts';
 import { openApp } from './app';
+import { requestBarcode } from './counter';
 
 /** Opens the Cards tab, with `routes` on top of it. */
 export function openCards(page: Page, account: Account, ...routes: StackRoute[]) {
@@ -40,9 +41,7 @@ export async function buyLoadedCard(account: Account, balance: number) {
 /** Pays `amount` from the card at the test staff's counter. */
 export async function payInStore(account: Account, cardId: string, amount: number) {
   const staff = await signInAs('staff');
-  const { barcode } = await account.request('POST /cards/{card_id}/barcode', {
-    path: { card_id: cardId },
-  });
+  const barcode = await requestBarcode(account, cardId);
   await staff.request('POST /staff/payments', {
     body: { barcode, amount },
     idempotencyKey: randomUUID(),

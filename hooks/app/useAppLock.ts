@@ -18,12 +18,19 @@ export function useAppLock() {
   // The time from which a return to the foreground needs the prompt; null while in the foreground.
   const promptDeadline = useRef<number | null>(null);
 
-  async function promptToUnlock() {
-    const isVerified = await biometrics.authenticate(t('account.lock.prompt')).catch(() => false);
+  function handlePromptResult(isVerified: boolean) {
     if (!isVerified) return;
     promptDeadline.current = null;
     setIsLocked(false);
     setWasEverUnlocked(true);
+  }
+
+  /** Returns no promise, so that a prompt that never resolves leaves its button usable. */
+  function promptToUnlock(): void {
+    void biometrics
+      .authenticate(t('account.lock.prompt'))
+      .catch(() => false)
+      .then(handlePromptResult);
   }
 
   function engageLock() {
@@ -35,19 +42,19 @@ export function useAppLock() {
   const handleStatusChange = useEffectEvent((status: AppStateStatus) => {
     if (!isEnabled) return;
     if (status === 'background') {
-      const gracePeriod = appState.isSystemUiOpen() ? SYSTEM_UI_GRACE_PERIOD_MS : 0;
-      promptDeadline.current = gracePeriod && Date.now() + gracePeriod;
-      if (!gracePeriod) engageLock();
+      const isBehindSystemUi = appState.isSystemUiOpen();
+      promptDeadline.current = isBehindSystemUi ? Date.now() + SYSTEM_UI_GRACE_PERIOD_MS : 0;
+      if (!isBehindSystemUi) engageLock();
     } else if (status === 'active') {
       const isPromptDue = promptDeadline.current !== null && Date.now() >= promptDeadline.current;
       promptDeadline.current = null;
       if (!isPromptDue) return;
       engageLock();
-      void promptToUnlock();
+      promptToUnlock();
     }
   });
   const promptAtColdStart = useEffectEvent(() => {
-    if (isLocked) void promptToUnlock();
+    if (isLocked) promptToUnlock();
   });
 
   useEffect(() => {

@@ -9,7 +9,6 @@ import type { CounterRoutes } from './counter';
 import type { CouponsRoutes } from './coupons';
 import type { EditorsRoutes } from './editors';
 import type { GiftsRoutes } from './gifts';
-import type { HomeRoutes } from './home';
 import type { OrdersRoutes } from './orders';
 import type { StaffRoutes } from './staff';
 import type { SignInRoutes } from './signIn';
@@ -44,7 +43,6 @@ export type RootStackParamList = TabRoutes &
   CouponsRoutes &
   EditorsRoutes &
   GiftsRoutes &
-  HomeRoutes &
   OrdersRoutes &
   StaffRoutes;
 

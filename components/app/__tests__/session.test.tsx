@@ -90,7 +90,7 @@ test('sign-out revokes the session and erases the cache', async () => {
 });
 
 test('nothing of a member who signed out with a request in flight is shown to the next', async () => {
-  let answerFirstMember = (_cards: ResponseBody<'GET /cards'>) => {};
+  let answerFirstMember: (cards: ResponseBody<'GET /cards'>) => void = () => {};
   const { api, device, restartApp } = await renderApp({
     routes: CARDS,
     responses: { 'GET /cards': () => new Promise((resolve) => (answerFirstMember = resolve)) },

@@ -1,3 +1,0 @@
-export type HomeRoutes = {
-  PaySheet: { cardId?: string } | undefined;
-};
