@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardThumbnail, ListRow } from '@/components/shared';
-import { useCardName } from '@/hooks/cards/useCardName';
-import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useCardCaption, useCardName } from '@/hooks/cards/useCardName';
 import type { Card } from '@/lib/api/cards';
 
 interface CardBalanceRowProps {
@@ -13,14 +11,13 @@ interface CardBalanceRowProps {
 }
 
 export default function CardBalanceRow({ card, ...rowProps }: CardBalanceRowProps) {
-  const { t } = useTranslation();
-  const { formatWon } = useFormatters();
+  const getCardCaption = useCardCaption();
   const getCardName = useCardName();
   return (
     <ListRow
       {...rowProps}
       title={getCardName(card)}
-      subtitle={t('cards.balance', { amount: formatWon(card.balance) })}
+      subtitle={getCardCaption(card)}
       leading={<CardThumbnail design={card.design} isFrozen={card.status === 'frozen'} />}
     />
   );

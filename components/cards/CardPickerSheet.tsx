@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardThumbnail, OptionPickerSheet } from '@/components/shared';
-import { useCardName } from '@/hooks/cards/useCardName';
-import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useCardCaption, useCardName } from '@/hooks/cards/useCardName';
 import type { Card } from '@/lib/api/cards';
 
 interface CardPickerSheetProps {
@@ -18,16 +17,14 @@ interface CardPickerSheetProps {
 /** A frozen card is listed with the reason, and cannot be chosen. */
 export default function CardPickerSheet({ cards, ...sheetProps }: CardPickerSheetProps) {
   const { t } = useTranslation();
-  const { formatWon } = useFormatters();
+  const getCardCaption = useCardCaption();
   const getCardName = useCardName();
   const options = cards.map((card) => {
     const isFrozen = card.status === 'frozen';
     return {
       value: card.id,
       label: getCardName(card),
-      description: isFrozen
-        ? t('common.card.frozen')
-        : t('cards.balance', { amount: formatWon(card.balance) }),
+      description: isFrozen ? t('common.card.frozen') : getCardCaption(card),
       leading: <CardThumbnail design={card.design} width={56} />,
       isDisabled: isFrozen,
     };

@@ -14,6 +14,9 @@ interface PaymentMethodGateProps {
 export default function PaymentMethodGate({ choice, children }: PaymentMethodGateProps) {
   const { t } = useTranslation();
   if (choice.paymentMethod) return children;
+  if (choice.query.isLoadingError) {
+    return <Button label={t('common.retry')} onPress={choice.query.refetch} />;
+  }
   return (
     <Button
       label={t('cards.paymentMethods.addToContinue')}

@@ -115,7 +115,7 @@ function StoreReceipt({ storePaymentId }: { storePaymentId: string }) {
 function TransactionDetails({ transaction, onClose }: TransactionDetailsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { amount, orderId, storePaymentId } = transaction;
+  const { type, amount, orderId, storePaymentId } = transaction;
   return (
     <>
       <View className="items-center gap-1 py-2">
@@ -129,7 +129,7 @@ function TransactionDetails({ transaction, onClose }: TransactionDetailsProps) {
           color={amount > 0 ? 'success' : 'text'}
         />
       </View>
-      {storePaymentId ? (
+      {type === 'pay' && storePaymentId ? (
         <StoreReceipt storePaymentId={storePaymentId} />
       ) : (
         <LedgerReceipt transaction={transaction} onClose={onClose} />

@@ -54,6 +54,7 @@ function AutoTopupForm({ card }: { card: CardDetail }) {
   const getCardName = useCardName();
   const { form, choice } = useAutoTopupForm(card);
   const isEnabled = useStore(form.store, (state) => state.values.enabled);
+  const isTurningOn = isEnabled && !card.autoTopup?.enabled;
   const failCount = card.autoTopup?.failCount ?? 0;
   return (
     <form.AppForm>
@@ -61,7 +62,9 @@ function AutoTopupForm({ card }: { card: CardDetail }) {
         header={<ScreenHeader title={t('cards.autoTopup.title')} />}
         footer={
           <PaymentMethodGate choice={choice}>
-            <form.SubmitButton label={t('common.save')} />
+            <form.SubmitButton
+              label={isTurningOn ? t('cards.autoTopup.turnOn') : t('common.save')}
+            />
           </PaymentMethodGate>
         }
       >

@@ -19,7 +19,7 @@ import {
   Tag,
 } from '@/components/shared';
 import { useTransferBalance } from '@/hooks/cards/useCardMutations';
-import { useCardName } from '@/hooks/cards/useCardName';
+import { useCardCaption, useCardName } from '@/hooks/cards/useCardName';
 import { useCard, useCards } from '@/hooks/cards/useCards';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Card } from '@/lib/api/cards';
@@ -35,7 +35,7 @@ interface TargetOptionsProps {
 
 function TargetOptions({ sourceCard, value, onChange }: TargetOptionsProps) {
   const { t } = useTranslation();
-  const { formatWon } = useFormatters();
+  const getCardCaption = useCardCaption();
   const getCardName = useCardName();
   const { data: cardList, error, refetch } = useCards();
   const activeCards = cardList?.items.filter((card) => card.status === 'active') ?? [];
@@ -56,7 +56,7 @@ function TargetOptions({ sourceCard, value, onChange }: TargetOptionsProps) {
               <RadioRow
                 key={card.id}
                 title={getCardName(card)}
-                subtitle={t('cards.balance', { amount: formatWon(card.balance) })}
+                subtitle={getCardCaption(card)}
                 leading={<CardThumbnail design={card.design} width={56} />}
                 isSelected={value === card.id}
                 onSelect={() => onChange(card.id)}

@@ -66,7 +66,7 @@ export default function CardListScreen() {
           </>
         )}
       </QueryView>
-      {hasClosedCards && (
+      {cardsQuery.data && hasClosedCards && (
         <TextButton
           label={t('cards.closed.title')}
           color="textMuted"

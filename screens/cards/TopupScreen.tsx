@@ -9,6 +9,7 @@ import PaymentMethodOptions from '@/components/cards/PaymentMethodOptions';
 import PaymentRefusalSheet from '@/components/cards/PaymentRefusalSheet';
 import PaymentScreen from '@/components/cards/PaymentScreen';
 import QueryScreen from '@/components/cards/QueryScreen';
+import TopupAmountField from '@/components/cards/TopupAmountField';
 import {
   AppText,
   EmptyStateView,
@@ -26,7 +27,7 @@ import { useShowCardResult } from '@/hooks/cards/useShowCardResult';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Card } from '@/lib/api/cards';
 import type { Schema } from '@/lib/api/types';
-import { AMOUNT_STEP, MAX_TOPUP_AMOUNT, MIN_TOPUP_AMOUNT } from '@/lib/cards/limits';
+import { MIN_TOPUP_AMOUNT } from '@/lib/cards/limits';
 import type { RootScreenProps } from '@/types/navigation';
 
 const DEFAULT_AMOUNT = 30_000;
@@ -88,15 +89,10 @@ function TopupForm({ card, cardList, initialAmount, onChangeCard }: TopupFormPro
           {t('cards.topup.question')}
         </AppText>
         <form.AppField name="amount" validators={validators}>
-          {(field) => (
-            <field.AmountField
-              label={t('cards.topup.amountLabel')}
-              min={MIN_TOPUP_AMOUNT}
-              max={MAX_TOPUP_AMOUNT}
-              hint={t('cards.topup.hint', {
-                balance: formatWon(card.balance + amount),
-                step: formatWon(AMOUNT_STEP),
-              })}
+          {() => (
+            <TopupAmountField
+              balance={card.balance}
+              remainingAllowance={cardList.remainingAllowance}
             />
           )}
         </form.AppField>

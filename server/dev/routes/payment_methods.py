@@ -19,6 +19,9 @@ from hanjan.services.payment_methods.registration import RETURN_URL, save_paymen
 blueprint = Blueprint("dev_payment_methods", __name__)
 
 GATEWAY_PAGE = Path(__file__).with_name("gateway_page.html").read_text(encoding="utf-8")
+PAGE_HEADERS = {
+    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'; script-src 'unsafe-inline'"
+}
 BEHAVIOR_ARGUMENTS = {"behavior": fields.Enum(Behavior, by_value=True, load_default=Behavior.APPROVE)}
 
 
@@ -32,12 +35,12 @@ def create_payment_method(behavior: Behavior) -> Response:
 
 
 @blueprint.get("/gateway/<uuid:registration_id>")
-def show_gateway_page(registration_id: UUID) -> str:
-    return render_template_string(GATEWAY_PAGE, labels=LABELS)
+def show_gateway_page(registration_id: UUID) -> Response:
+    return make_response(render_template_string(GATEWAY_PAGE, labels=LABELS), PAGE_HEADERS)
 
 
 @blueprint.post("/gateway/<uuid:registration_id>")
 @use_kwargs(BEHAVIOR_ARGUMENTS, location="form")
-def submit_gateway_page(registration_id: UUID, behavior: Behavior) -> str:
+def submit_gateway_page(registration_id: UUID, behavior: Behavior) -> Response:
     get_fake_gateways().payment.complete_registration(registration_id, behavior)
-    return render_template_string(GATEWAY_PAGE, return_url=RETURN_URL)
+    return make_response(render_template_string(GATEWAY_PAGE, return_url=RETURN_URL), PAGE_HEADERS)
