@@ -1,17 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { IconButton, InlineNotice, TextField } from '@/components/shared';
-import { DURATIONS } from '@/constants/motion';
 import { useDeviceServices } from '@/hooks/app/useDeviceServices';
 import { findBarcodeProblem } from '@/lib/counter/barcodes';
 import type { PermissionFailure } from '@/lib/device/types';
 import { extractDigits } from '@/lib/format';
 
 /** A closing sheet takes the focus back, so the field asks for it afterwards. */
-const FOCUS_DELAY_MS = DURATIONS.overlay + 100;
+const FOCUS_DELAY_MS = 100;
 
 interface BarcodeFieldProps {
   cameraFailure: PermissionFailure | undefined;
@@ -27,14 +25,13 @@ export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: 
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const shouldFocus = useIsFocused() && isAwaitingScan;
   const settingsAction = { label: t('counter.scanner.openSettings'), onPress: system.openSettings };
 
   useEffect(() => {
-    if (!shouldFocus) return;
+    if (!isAwaitingScan) return;
     const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [shouldFocus]);
+  }, [isAwaitingScan]);
 
   function submitBarcode(submittedText: string) {
     const barcode = extractDigits(submittedText);

@@ -18,6 +18,8 @@ const CORNER_CLASS_NAMES = [
 
 interface CameraPanelProps {
   scannerMode: ScannerMode;
+  /** Leaves room for the sale once a card is scanned. A coupon can still be scanned. */
+  isCompact: boolean;
   isPaused: boolean;
   isScanning: boolean;
   onScan: (barcode: string) => void;
@@ -25,6 +27,7 @@ interface CameraPanelProps {
 
 export default function CameraPanel({
   scannerMode,
+  isCompact,
   isPaused,
   isScanning,
   onScan,
@@ -40,28 +43,32 @@ export default function CameraPanel({
   }
 
   return (
-    <View className="h-[136px] overflow-hidden rounded-panel border border-border bg-ink">
+    <View
+      className={`overflow-hidden rounded-panel border border-border bg-ink ${isCompact ? 'h-[76px]' : 'h-[148px]'}`}
+    >
       {isFocused && scannerMode.isCameraReady && (
         <scanner.View onScan={handleScan} onUnavailable={scannerMode.reportCameraFailure} />
       )}
       <View
-        className="absolute inset-x-7 inset-y-4 items-center justify-end"
+        className="absolute inset-x-6 inset-y-2.5 items-center justify-end"
         style={{ pointerEvents: 'none' }}
       >
         {CORNER_CLASS_NAMES.map((className) => (
           <View key={className} className={`absolute h-6 w-6 border-reward ${className}`} />
         ))}
-        <View className="mx-6 -mb-1 rounded-full bg-ink/80 px-2.5 py-1">
-          <AppText
-            variant="caption"
-            color="white"
-            aria-live="polite"
-            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
-            className="text-center"
-          >
-            {isScanning ? t('counter.scanner.checking') : t('counter.scanner.prompt')}
-          </AppText>
-        </View>
+        {(isScanning || !isCompact) && (
+          <View className="mx-4 rounded-full bg-ink/80 px-2.5 py-1">
+            <AppText
+              variant="caption"
+              color="white"
+              aria-live="polite"
+              maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+              className="text-center"
+            >
+              {isScanning ? t('counter.scanner.checking') : t('counter.scanner.prompt')}
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );

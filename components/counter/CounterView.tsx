@@ -14,6 +14,7 @@ import ConsoleHeader from '@/components/staff/ConsoleHeader';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useCounter } from '@/hooks/counter/useCounter';
 import { type ScannerMode, useScannerMode } from '@/hooks/counter/useScannerMode';
+import { useIsScreenVisible } from '@/hooks/shared/useOverlayQueue';
 import { type CartLine, isWithinLimits, mergeLines } from '@/lib/catalog/cartLines';
 import { createPaymentRequest } from '@/lib/counter/saleDraft';
 import { showToast } from '@/stores/toastStore';
@@ -62,8 +63,7 @@ export default function CounterView() {
   const counter = useCounter();
   const { draft, updateDraft, isScanning } = counter;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasOpenSheet = isPickerOpen || counter.receipt !== null || counter.refusal !== null;
-  const isScannerPaused = hasOpenSheet || isScanning || counter.isSubmitting;
+  const isScannerPaused = !useIsScreenVisible() || isScanning || counter.isSubmitting;
   const topupLabel = t(`counter.mode.${draft.scannedCard?.isUnsoldCard ? 'cardSale' : 'topup'}`);
 
   function addLine(line: CartLine) {
@@ -84,6 +84,7 @@ export default function CounterView() {
       ) : (
         <CameraPanel
           scannerMode={scannerMode}
+          isCompact={draft.scannedCard !== null}
           isPaused={isScannerPaused}
           isScanning={isScanning}
           onScan={counter.scanBarcode}

@@ -1,58 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ConfirmDialog, ErrorNotice, InlineNotice } from '@/components/shared';
-import { useReverseReceipt } from '@/hooks/counter/useReceipts';
-import { useFormatters } from '@/hooks/shared/useFormatters';
+import { BottomSheet, Button, InlineNotice } from '@/components/shared';
 import type { Receipt } from '@/lib/api/counter';
 
 import ReceiptDetails from './ReceiptDetails';
-
-interface ReversalButtonProps {
-  receipt: Receipt;
-  onReversed: (receipt: Receipt) => void;
-}
-
-function ReversalButton({ receipt, onReversed }: ReversalButtonProps) {
-  const { t } = useTranslation();
-  const { formatWon } = useFormatters();
-  const reversal = useReverseReceipt();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { kind, sale, amount } = receipt;
-  const tillAmount = sale ? sale.externalAmount : amount;
-  const label = t(`counter.reversal.${kind}.action`);
-
-  function closeDialog() {
-    reversal.reset();
-    setIsConfirming(false);
-  }
-
-  return (
-    <>
-      <Button variant="dangerSoft" label={label} onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={t(`counter.reversal.${kind}.title`)}
-        message={t(`counter.reversal.${kind}.message`, {
-          amount: formatWon(sale ? sale.cardAmount : amount),
-        })}
-        confirmLabel={label}
-        cancelLabel={t('counter.reversal.keep')}
-        isDestructive
-        isLoading={reversal.isPending}
-        onConfirm={() => reversal.mutate(receipt, { onSuccess: onReversed })}
-        onClose={closeDialog}
-      >
-        {tillAmount > 0 && (
-          <InlineNotice
-            message={t('counter.reversal.tillNotice', { amount: formatWon(tillAmount) })}
-          />
-        )}
-        <ErrorNotice error={reversal.error} />
-      </ConfirmDialog>
-    </>
-  );
-}
+import ReversalDialog from './ReversalDialog';
 
 interface StoreReceiptSheetProps {
   /** The sheet is closed while it is null. */
@@ -67,17 +20,35 @@ export default function StoreReceiptSheet({
   onClose,
 }: StoreReceiptSheetProps) {
   const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reversalButton = receipt?.isReversible && (
+    <Button
+      variant="dangerSoft"
+      label={t(`counter.reversal.${receipt.kind}.action`)}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
   return (
-    <BottomSheet
-      isOpen={receipt !== null}
-      onClose={onClose}
-      title={receipt ? t(`counter.receipt.kind.${receipt.kind}`) : ''}
-      footer={receipt?.isReversible && <ReversalButton receipt={receipt} onReversed={onReversed} />}
-    >
-      {receipt && <ReceiptDetails receipt={receipt} />}
-      {receipt && !receipt.isReversible && !receipt.reversedAt && (
-        <InlineNotice message={t(`counter.reversal.${receipt.kind}.unavailable`)} />
+    <>
+      <BottomSheet
+        isOpen={receipt !== null}
+        onClose={onClose}
+        title={receipt ? t(`counter.receipt.kind.${receipt.kind}`) : ''}
+        footer={reversalButton}
+      >
+        {receipt && <ReceiptDetails receipt={receipt} />}
+        {receipt && !receipt.isReversible && !receipt.reversedAt && (
+          <InlineNotice message={t(`counter.reversal.${receipt.kind}.unavailable`)} />
+        )}
+      </BottomSheet>
+      {receipt && (
+        <ReversalDialog
+          isOpen={isConfirming}
+          receipt={receipt}
+          onReversed={onReversed}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
-    </BottomSheet>
+    </>
   );
 }

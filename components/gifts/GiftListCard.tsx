@@ -65,7 +65,13 @@ export default function GiftListCard({ gift, tab, onCancel }: GiftListCardProps)
         <SenderActions gift={gift} size="small" onCancel={onCancel} />
       )}
       {isWaiting && tab === 'received' && (
-        <Button size="small" icon="gift" label={t('gifts.list.open')} onPress={openGift} />
+        <Button
+          variant="soft"
+          size="small"
+          icon="gift"
+          label={t('gifts.list.open')}
+          onPress={openGift}
+        />
       )}
     </SurfaceCard>
   );

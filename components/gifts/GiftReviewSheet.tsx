@@ -3,14 +3,22 @@ import { View } from 'react-native';
 
 import PaymentMethodGate from '@/components/cards/PaymentMethodGate';
 import PaymentMethodPicker from '@/components/cards/PaymentMethodPicker';
-import { AppText, BottomSheet, Button, ListRow, RowGroup } from '@/components/shared';
+import {
+  AmountText,
+  AppText,
+  BottomSheet,
+  Button,
+  CardThumbnail,
+  GradientView,
+  ListRow,
+  RowGroup,
+} from '@/components/shared';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { usePaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { CardDesign } from '@/lib/api/cards';
 import type { GiftRequest } from '@/lib/api/gifts';
 
-import GiftCardFace from './GiftCardFace';
 import GiftMessage from './GiftMessage';
 
 export interface GiftDraft {
@@ -62,14 +70,17 @@ export default function GiftReviewSheet(props: GiftReviewSheetProps) {
         cardId ? sendButton : <PaymentMethodGate choice={choice}>{sendButton}</PaymentMethodGate>
       }
     >
-      <View className="items-center gap-3 rounded-panel bg-feature px-5 py-4">
-        <AppText variant="heading3" color="white" className="text-center">
-          {t('gifts.claim.views.claimable.title', { name: nickname })}
-        </AppText>
-        <View className="w-full max-w-[240px]">
-          <GiftCardFace design={design} amount={amount} />
+      <GradientView gradient="feature" className="flex-row items-center gap-3 rounded-panel p-5">
+        <View className="flex-1 items-start gap-1.5">
+          <AppText variant="bodyStrong" color="white">
+            {t('gifts.claim.views.claimable.title', { name: nickname })}
+          </AppText>
+          <AmountText amount={amount} variant="numeralSm" color="featureLabel" />
         </View>
-      </View>
+        <View className="w-[46%]" style={{ transform: [{ rotate: '-4deg' }] }}>
+          <CardThumbnail design={design} width="100%" />
+        </View>
+      </GradientView>
       <GiftMessage message={message} />
       <RowGroup isPlain>
         <ListRow

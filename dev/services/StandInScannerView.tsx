@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Pressable, ScrollView, Text } from 'react-native';
 
+import { Barcode } from '@/components/shared';
 import type { ScannerViewProps } from '@/lib/device/scanner/types';
 
 import { devHttp } from '../devApi';
@@ -25,16 +26,18 @@ export default function StandInScannerView({ onScan }: ScannerViewProps) {
     gcTime: 0,
   });
   return (
-    <ScrollView horizontal contentContainerClassName="items-start gap-3 px-12 pt-8">
+    <ScrollView horizontal contentContainerClassName="items-center gap-4 px-14">
       {data.map(({ barcode, label }) => (
         <Pressable
           key={barcode}
           role="button"
           onPress={() => onScan(barcode)}
-          className="rounded-[8px] bg-[#FFF] px-3 py-2"
+          className="w-48 items-center rounded-[8px] bg-[#FFF] px-1 pb-0.5 pt-1.5"
         >
-          <Text className="text-[13px] font-bold text-[#211A15]">{label}</Text>
-          <Text className="text-[11px] text-[#655D57]">{barcode}</Text>
+          <Barcode digits={barcode} label={barcode} height={26} />
+          <Text numberOfLines={1} className="font-[Pretendard-Bold] text-[12px] text-[#211A15]">
+            {label}
+          </Text>
         </Pressable>
       ))}
     </ScrollView>

@@ -9,7 +9,7 @@ import { enterSaleAmount, openCounter, requestBarcode, typeBarcode } from '../su
 import { captureScreens } from '../support/screenshots';
 
 async function createBarcode(balance = 32_000): Promise<string> {
-  const member = await createMember({ nickname: '단골손님' });
+  const member = await createMember({ nickname: '모카홀릭' });
   return requestBarcode(member, (await buyCard(member, balance)).id);
 }
 
@@ -24,16 +24,22 @@ async function openMenuPicker(page: Page, t: TFunction) {
   await page.getByRole('button', { name: /^(아메리카노|Americano)/ }).waitFor();
 }
 
-async function enterSale(page: Page, t: TFunction) {
-  await scanWithCamera(page, t, await createBarcode());
+async function addItem(page: Page, t: TFunction, englishName: string) {
   await openMenuPicker(page, t);
-  await page.getByRole('button', { name: /^(아메리카노|Americano)/ }).click();
+  await page.getByRole('searchbox').fill(englishName);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\d,\d00/ })
+    .click();
   await page.getByRole('button', { name: /담기$|^Add for/ }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
-  await page.getByRole('searchbox').fill('ㅅㄱㅃ');
-  await page.getByRole('button', { name: /^(소금빵|Salt bread)/ }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+async function enterSale(page: Page, t: TFunction) {
+  await scanWithCamera(page, t, await createBarcode());
+  await addItem(page, t, 'Americano');
+  await addItem(page, t, 'Salt bread');
+  await page.getByRole('button', { name: /7,500/ }).waitFor();
 }
 
 async function openReceipts(page: Page, t: TFunction) {

@@ -17,7 +17,7 @@ function openScreen(page: Page, account: Account, route: StackRoute, options?: O
 
 async function createGift() {
   const recipientPhone = createPhoneNumber();
-  const sender = await createMember({ nickname: '단골손님' });
+  const sender = await createMember({ nickname: '모카홀릭' });
   const recipient = await createMember({ identifier: recipientPhone });
   const gift = await sendGift(sender, { recipientPhone, message: MESSAGE });
   return { sender, recipient, recipientPhone, gift, path: { claim_code: gift.claimCode } };

@@ -1,10 +1,4 @@
-import {
-  BinaryBitmap,
-  Code128Reader,
-  DecodeHintType,
-  HybridBinarizer,
-  RGBLuminanceSource,
-} from '@zxing/library';
+import { BinaryBitmap, Code128Reader, HybridBinarizer, RGBLuminanceSource } from '@zxing/library';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { PNG } from 'pngjs';
@@ -41,11 +35,15 @@ export async function enterSaleAmount(page: Page, amount: number, t: TFunction =
   await page.getByRole('textbox', { name: t('counter.sale.amount') }).fill(String(amount));
 }
 
-/** Reads the Code 128 barcode in a screenshot of the whole screen with ZXing. */
+/**
+ * Reads the payment barcode from a screenshot with ZXing. The screenshot is cropped, because
+ * ZXing's JavaScript port fails on a row that has anything dark before the start pattern.
+ * Use `deviceScaleFactor: 2`: at 1, which no phone has, a thin bar is under two pixels wide.
+ */
 export async function decodeScreenBarcode(page: Page): Promise<string> {
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
+  const barcode = page.getByRole('img', { name: KOREAN('home.barcode.label') }).last();
+  const { data, width, height } = PNG.sync.read(await barcode.screenshot());
   const greenChannel = Uint8ClampedArray.from(data.filter((_value, index) => index % 4 === 1));
   const source = new RGBLuminanceSource(greenChannel, width, height);
-  const hints = new Map([[DecodeHintType.TRY_HARDER, true]]);
-  return new Code128Reader().decode(new BinaryBitmap(new HybridBinarizer(source)), hints).getText();
+  return new Code128Reader().decode(new BinaryBitmap(new HybridBinarizer(source))).getText();
 }

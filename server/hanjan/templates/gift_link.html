@@ -16,6 +16,7 @@
         display: grid; place-items: center; min-height: 100dvh; padding: 32px 24px;
         background: linear-gradient(160deg, #35447a, #161e4c); color: #fff;
         font: 500 15px/22px Pretendard, system-ui, sans-serif; text-align: center; word-break: keep-all;
+        text-wrap: balance;
       }
       main { display: grid; gap: 16px; width: 100%; max-width: 340px; }
       .overline { color: #fddfa1; font-size: 11px; font-weight: 700; letter-spacing: 1.4px; }
