@@ -1,11 +1,13 @@
 """The HTTP API: a package per resource, whose `*routes.py` modules each define a `blueprint`."""
 
-from flask import Flask
+from flask import Flask, request
 from flask_smorest import Api
 
 from hanjan.api.common.errors import define_error_schema, register_error_handlers
 from hanjan.api.common.headers import add_default_headers
+from hanjan.api.common.json_provider import ResponseJsonProvider
 from hanjan.discovery import import_submodules
+from hanjan.extensions import db
 
 
 def init_api(app: Flask) -> None:
@@ -19,4 +21,16 @@ def init_api(app: Flask) -> None:
     for module in route_modules:
         api.register_blueprint(module.blueprint)
     register_error_handlers(app)
+    app.json = ResponseJsonProvider(app)
+    app.before_request(skip_transaction_for_reads)
     app.after_request(add_default_headers)
+
+
+def skip_transaction_for_reads() -> None:
+    """Run GET requests in autocommit mode, so they must not lock rows or write more than one statement.
+
+    Each statement has its own snapshot either way. This saves the round trips of BEGIN and ROLLBACK,
+    and psycopg discards its prepared statements at every ROLLBACK.
+    """
+    if request.method == "GET":
+        db.session(execution_options={"isolation_level": "AUTOCOMMIT"})

@@ -7,13 +7,25 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from hanjan.clock import get_current_time
 from hanjan.errors.common import RateLimitedError
 from hanjan.extensions import db
 from hanjan.models.failed_attempts import FailedAttempt
 from hanjan.services.credentials import hash_credential
+
+BLOCKED_UNTIL_QUERY = (
+    select(FailedAttempt.expires_at)
+    .where(
+        FailedAttempt.key_hash == bindparam("key_hash"),
+        FailedAttempt.expires_at > bindparam("now"),
+        FailedAttempt.id.is_distinct_from(bindparam("own_attempt_id")),
+    )
+    .order_by(FailedAttempt.expires_at.desc())
+    .offset(bindparam("allowed_count"))
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -63,15 +75,11 @@ def purge_expired_attempts() -> None:
 def _get_wait_seconds(limit: FailureLimit, own_attempt_id: UUID | None = None) -> int:
     """Return the time until fewer than `max_failure_count` other attempts remain, or 0 if so already."""
     current_time = get_current_time()
-    blocked_until = db.session.scalar(
-        select(FailedAttempt.expires_at)
-        .where(
-            FailedAttempt.key_hash == hash_credential(limit.key),
-            FailedAttempt.expires_at > current_time,
-            FailedAttempt.id != own_attempt_id,
-        )
-        .order_by(FailedAttempt.expires_at.desc())
-        .offset(limit.max_failure_count - 1)
-        .limit(1)
-    )
+    values = {
+        "key_hash": hash_credential(limit.key),
+        "now": current_time,
+        "own_attempt_id": own_attempt_id,
+        "allowed_count": limit.max_failure_count - 1,
+    }
+    blocked_until = db.session.scalar(BLOCKED_UNTIL_QUERY, values)
     return math.ceil((blocked_until - current_time).total_seconds()) if blocked_until else 0

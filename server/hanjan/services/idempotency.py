@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import bindparam, delete, update
 from sqlalchemy.exc import IntegrityError
 
 from hanjan.clock import get_current_time
@@ -21,6 +21,16 @@ from hanjan.models.idempotency import IdempotencyKey, RequestState
 # Well above the payment gateway's timeout, so that only a crashed request reaches it.
 ABANDONED_REQUEST_AGE = timedelta(seconds=60)
 KEY_RETENTION = timedelta(days=30)
+
+COMPLETE_PENDING_KEYS = (
+    update(IdempotencyKey)
+    .where(IdempotencyKey.state == RequestState.PENDING)
+    .values(state=RequestState.COMPLETED, status_code=bindparam("result_status"), body=bindparam("result"))
+    .execution_options(synchronize_session=False, dml_strategy="core_only")
+)
+COMPLETE_ONE_KEY = COMPLETE_PENDING_KEYS.where(
+    IdempotencyKey.user_id == bindparam("owner_id"), IdempotencyKey.key == bindparam("request_key")
+).returning(IdempotencyKey.key)
 
 
 def claim_key(user_id: UUID, key: str, operation: str, request_hash: str) -> IdempotencyKey | None:
@@ -41,8 +51,8 @@ def claim_key(user_id: UUID, key: str, operation: str, request_hash: str) -> Ide
 
 def store_result(user_id: UUID, key: str, status_code: int, body: JsonObject) -> bool:
     """Complete a pending key. Return False if it is not pending, as after `fail_abandoned_requests`."""
-    is_this_key = (IdempotencyKey.user_id == user_id) & (IdempotencyKey.key == key)
-    return _complete_pending_keys(is_this_key, status_code, body) == 1
+    values = {"owner_id": user_id, "request_key": key, "result_status": int(status_code), "result": body}
+    return db.session.scalar(COMPLETE_ONE_KEY, values) is not None
 
 
 def look_up_key(user_id: UUID, key: str) -> IdempotencyKey:
@@ -62,7 +72,8 @@ def fail_abandoned_requests() -> None:
     """Store `PAYMENT_TIMEOUT` for requests that crashed after committing a pending charge."""
     error = PaymentTimeoutError()
     is_abandoned = IdempotencyKey.created_at < get_current_time() - ABANDONED_REQUEST_AGE
-    _complete_pending_keys(is_abandoned, error.status, error.to_body())
+    values = {"result_status": int(error.status), "result": error.to_body()}
+    db.session.execute(COMPLETE_PENDING_KEYS.where(is_abandoned), values)
 
 
 def purge_expired_keys() -> None:
@@ -90,14 +101,3 @@ def _insert_key(new_key: IdempotencyKey) -> IdempotencyKey | None:
         return db.session.get_one(IdempotencyKey, primary_key)
     db.session.expunge(new_key)
     return None
-
-
-def _complete_pending_keys(condition: ColumnElement[bool], status_code: int, body: JsonObject) -> int:
-    completed_keys = db.session.scalars(
-        update(IdempotencyKey)
-        .where(condition, IdempotencyKey.state == RequestState.PENDING)
-        .values(state=RequestState.COMPLETED, status_code=int(status_code), body=body)
-        .returning(IdempotencyKey.key)
-        .execution_options(synchronize_session=False)
-    )
-    return len(completed_keys.all())

@@ -72,6 +72,7 @@ class Cluster(ExitStack):
     def terminate_backends(self, _index):
         with connect_to_server(self.database_url) as connection:
             connection.execute(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s AND application_name = %s",
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND application_name = %s",
                 [get_database_name(self.database_url), APPLICATION_NAME],
             )

@@ -14,7 +14,7 @@ CORRUPTIONS = [
     ("A card's balance", "UPDATE cards SET balance = balance + 1 WHERE is_main RETURNING id"),
     (
         "Each balanceAfter",
-        "UPDATE card_transactions SET balance_after = balance_after + 1 WHERE order_id IS NOT NULL RETURNING id",
+        "UPDATE card_transactions SET balance_after = 1 WHERE order_id IS NOT NULL RETURNING id",
     ),
     ("A charge is applied", "UPDATE payments SET amount = amount + 1 WHERE purpose = 'topup' RETURNING id"),
     (

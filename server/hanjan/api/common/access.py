@@ -8,6 +8,7 @@ from uuid import UUID
 
 import flask_jwt_extended
 from marshmallow import Schema, fields
+from sqlalchemy import bindparam, select
 
 from hanjan.errors.common import ForbiddenError, InvalidInputError
 from hanjan.extensions import db, jwt
@@ -19,6 +20,7 @@ View = Callable[..., Any]
 ViewT = TypeVar("ViewT", bound=View)
 
 ROLE_RANKS = {Role.MEMBER: 0, Role.STAFF: 1, Role.OPERATOR: 2}
+SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 class StaffStoreQuerySchema(Schema):
@@ -36,7 +38,7 @@ class AccessRule:
 
 @jwt.user_lookup_loader
 def load_session(_header: dict[str, Any], claims: dict[str, Any]) -> UserSession | None:
-    return db.session.get(UserSession, UUID(claims["sub"]))
+    return db.session.scalar(SESSION_QUERY, {"session_id": UUID(claims["sub"])})
 
 
 def get_current_session() -> UserSession:

@@ -105,4 +105,5 @@ def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tupl
         for name, nested_messages in messages.items():
             yield from flatten_messages(nested_messages, (*path, str(name)))
     else:
-        yield ".".join(path), messages
+        # The name of an unknown field is the caller's text, and can hold a lone surrogate.
+        yield ".".join(path).encode(errors="replace").decode(), messages

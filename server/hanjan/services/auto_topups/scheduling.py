@@ -8,7 +8,12 @@ from hanjan.clock import get_current_date, get_seoul_date
 from hanjan.extensions import db
 from hanjan.models.auto_topups import AutoTopup, AutoTopupRun, RunStatus
 from hanjan.models.cards import Card, CardStatus
-from hanjan.services.auto_topups.settings import disable_auto_topup, find_auto_topup, get_next_run_date
+from hanjan.services.auto_topups.settings import (
+    SETTING_QUERY,
+    disable_auto_topup,
+    find_auto_topup,
+    get_next_run_date,
+)
 from hanjan.services.cards.ownership import lock_card_and_owner
 from hanjan.services.events import Topic, publish_to_user
 from hanjan.services.jobs import enqueue_task, process_each
@@ -20,7 +25,9 @@ def record_threshold_run(card: Card) -> None:
     """Call it in the transaction of a payment, after the debit, with the card's lock held."""
     if card.owner_id is None:
         return
-    auto_topup = find_auto_topup(card.id)
+    auto_topup = db.session.scalar(
+        SETTING_QUERY, {"card_id": card.id}, execution_options={"autoflush": False}
+    )
     if auto_topup and is_below_threshold(auto_topup, card) and not _has_unresolved_run(card):
         _record_run(auto_topup, card.owner_id)
 

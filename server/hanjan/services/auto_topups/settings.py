@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from hanjan.clock import get_current_date
 from hanjan.extensions import db
@@ -15,6 +15,12 @@ from hanjan.services.cards.management import lock_member_card
 from hanjan.services.cards.ownership import require_open_card, require_usable_card
 from hanjan.services.events import Topic, publish_to_user
 from hanjan.services.payments.charges import get_owned_payment_method
+
+SETTING_QUERY = (
+    select(AutoTopup)
+    .where(AutoTopup.card_id == bindparam("card_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,8 +33,7 @@ class AutoTopupRequest:
 
 
 def find_auto_topup(card_id: UUID) -> AutoTopup | None:
-    query = select(AutoTopup).where(AutoTopup.card_id == card_id)
-    return db.session.scalar(query.execution_options(populate_existing=True))
+    return db.session.scalar(SETTING_QUERY, {"card_id": card_id})
 
 
 def save_auto_topup(user_id: UUID, card_id: UUID, request: AutoTopupRequest) -> AutoTopup:

@@ -5,18 +5,28 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, false, select
+from sqlalchemy import and_, bindparam, exists, select
 
-from hanjan.clock import get_current_time
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
 from hanjan.models.accounts import User
+from hanjan.models.base import CURRENT_TIME
 from hanjan.models.cards import CardDesign
 from hanjan.models.gifts import Gift, GiftStatus
 from hanjan.services.gifts.claim_codes import require_claim_code_format
 from hanjan.services.queries import Page, PageRequest, fetch_page
 
 MAX_WAITING_GIFT_COUNT = 10
+# Takes `user_id` and `phone`. A member with no phone matches nothing.
+IS_WAITING_FOR_USER = and_(
+    Gift.recipient_phone == bindparam("phone"),
+    Gift.sender_id != bindparam("user_id"),
+    Gift.status == GiftStatus.SENT,
+    Gift.expires_at > CURRENT_TIME,
+)
+WAITING_GIFTS_QUERY = (
+    select(Gift).where(IS_WAITING_FOR_USER).order_by(Gift.id.desc()).limit(MAX_WAITING_GIFT_COUNT)
+)
 
 
 class GiftViewer(StrEnum):
@@ -74,28 +84,15 @@ def fetch_sent_gifts(user_id: UUID, page: PageRequest) -> Page[Gift]:
 
 
 def fetch_received_gifts(user: User, page: PageRequest) -> Page[Gift]:
-    return fetch_page(select(Gift).where((Gift.recipient_id == user.id) | _is_waiting_for(user)), page)
+    query = select(Gift).where((Gift.recipient_id == user.id) | IS_WAITING_FOR_USER)
+    return fetch_page(query.params(user_id=user.id, phone=user.phone), page)
 
 
 def list_waiting_gifts(user: User) -> Sequence[Gift]:
     """Return the newest gifts that `user` can claim."""
-    if user.phone is None:
-        return []
-    query = select(Gift).where(_is_waiting_for(user)).order_by(Gift.id.desc())
-    return db.session.scalars(query.limit(MAX_WAITING_GIFT_COUNT)).all()
+    return db.session.scalars(WAITING_GIFTS_QUERY, {"user_id": user.id, "phone": user.phone}).all()
 
 
 def has_unclaimed_sent_gifts(user_id: UUID) -> bool:
     is_unclaimed = exists().where(Gift.sender_id == user_id, Gift.status == GiftStatus.SENT)
     return bool(db.session.scalar(select(is_unclaimed)))
-
-
-def _is_waiting_for(user: User) -> ColumnElement[bool]:
-    if user.phone is None:
-        return false()
-    return and_(
-        Gift.recipient_phone == user.phone,
-        Gift.sender_id != user.id,
-        Gift.status == GiftStatus.SENT,
-        Gift.expires_at > get_current_time(),
-    )

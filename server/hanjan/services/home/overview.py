@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import defer
 
 from hanjan.extensions import db
@@ -21,6 +21,17 @@ from hanjan.services.orders.history import list_current_orders
 from hanjan.services.rewards.coupons import match_active_coupons
 
 MAX_RECOMMENDATION_COUNT = 6
+CARD_AND_COUNTS_QUERY = (
+    select(
+        Card,
+        select(func.count()).where(Coupon.user_id == User.id, match_active_coupons()).scalar_subquery(),
+        select(func.count())
+        .where(Notification.user_id == User.id, Notification.read_at.is_(None))
+        .scalar_subquery(),
+    )
+    .outerjoin_from(User, Card, (Card.owner_id == User.id) & Card.is_main)
+    .where(User.id == bindparam("user_id"))
+)
 RECOMMENDATIONS_QUERY = (
     select(MenuItem)
     .where(MenuItem.badge.is_not(None), MenuItem.archived_at.is_(None))
@@ -44,7 +55,9 @@ class HomeOverview:
 
 
 def get_home_overview(user: User) -> HomeOverview:
-    main_card, coupon_count, unread_count = _get_main_card_and_counts(user)
+    main_card, coupon_count, unread_count = db.session.execute(
+        CARD_AND_COUNTS_QUERY, {"user_id": user.id}
+    ).one()
     orders = list_current_orders(user.id)
     return HomeOverview(
         user=user,
@@ -57,14 +70,3 @@ def get_home_overview(user: User) -> HomeOverview:
         featured_notices=list_featured_notices(),
         recommendations=db.session.scalars(RECOMMENDATIONS_QUERY).all(),
     )
-
-
-def _get_main_card_and_counts(user: User) -> tuple[Card | None, int, int]:
-    coupon_count = select(func.count()).where(Coupon.user_id == user.id, match_active_coupons())
-    unread_count = select(func.count()).where(Notification.user_id == user.id, Notification.read_at.is_(None))
-    query = (
-        select(Card, coupon_count.scalar_subquery(), unread_count.scalar_subquery())
-        .outerjoin_from(User, Card, (Card.owner_id == User.id) & Card.is_main)
-        .where(User.id == user.id)
-    )
-    return db.session.execute(query).one()

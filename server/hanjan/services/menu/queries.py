@@ -3,7 +3,7 @@ from collections.abc import Collection, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from hanjan.errors.common import NotFoundError
 from hanjan.errors.menu import ItemSoldOutError
@@ -12,6 +12,17 @@ from hanjan.models.menu import MenuItem, SoldOutItem
 
 VERSION_QUERY = select(
     func.coalesce(func.sum(MenuItem.revision), 0), func.coalesce(func.sum(MenuItem.sold_out_revision), 0)
+)
+ITEMS_AT_STORE_QUERY = (
+    select(
+        MenuItem,
+        exists().where(
+            SoldOutItem.store_id == bindparam("store_id"), SoldOutItem.menu_item_id == MenuItem.id
+        ),
+    )
+    .where(MenuItem.id.in_(bindparam("item_ids")))
+    # A sale does not change the menu, and its own writes are cheaper in one flush.
+    .execution_options(autoflush=False)
 )
 
 
@@ -31,8 +42,9 @@ def list_menu_items() -> Sequence[MenuItem]:
 
 def load_available_items(store_id: UUID, menu_item_ids: Collection[UUID]) -> dict[UUID, MenuItem]:
     """Return the items by id, or refuse if any of them is archived or sold out at the store."""
-    is_sold_out = exists().where(SoldOutItem.store_id == store_id, SoldOutItem.menu_item_id == MenuItem.id)
-    rows = db.session.execute(select(MenuItem, is_sold_out).where(MenuItem.id.in_(menu_item_ids))).all()
+    rows = db.session.execute(
+        ITEMS_AT_STORE_QUERY, {"store_id": store_id, "item_ids": list(menu_item_ids)}
+    ).all()
     if len(rows) < len(set(menu_item_ids)):
         raise NotFoundError(MenuItem.__name__)
     if unavailable_ids := [item.id for item, sold_out in rows if sold_out or item.archived_at]:

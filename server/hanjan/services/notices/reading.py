@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
-from hanjan.clock import get_current_time
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
 from hanjan.models.accounts import Level
+from hanjan.models.base import CURRENT_TIME
 from hanjan.models.notices import LevelBenefit, Notice
 from hanjan.models.stores import Store
 from hanjan.services.queries import Page, PageRequest, fetch_page
@@ -17,11 +17,15 @@ from hanjan.services.queries import Page, PageRequest, fetch_page
 # The pinned notice has no row: it is built from the store list on each read, so it cannot go stale.
 PINNED_NOTICE_ID = UUID("00000000-0000-7000-8000-000000000002")
 MAX_FEATURED_COUNT = 5
+PUBLISHED_QUERY = select(Notice).where(Notice.published_at <= CURRENT_TIME)
+FEATURED_QUERY = (
+    PUBLISHED_QUERY.where(Notice.is_featured).order_by(Notice.published_at.desc()).limit(MAX_FEATURED_COUNT)
+)
 
 
 def list_published_notices(page: PageRequest) -> Page[Notice]:
     """The first page starts with the pinned notice, in addition to `page.limit` others."""
-    notices = fetch_page(_select_published_notices(), page, Notice.published_at)
+    notices = fetch_page(PUBLISHED_QUERY, page, Notice.published_at)
     pinned_notices = [_build_pinned_notice()] if page.cursor is None else []
     return Page([*pinned_notices, *notices.items], notices.next_cursor)
 
@@ -29,24 +33,19 @@ def list_published_notices(page: PageRequest) -> Page[Notice]:
 def get_published_notice(notice_id: UUID) -> Notice:
     if notice_id == PINNED_NOTICE_ID:
         return _build_pinned_notice()
-    notice = db.session.scalar(_select_published_notices().where(Notice.id == notice_id))
+    notice = db.session.scalar(PUBLISHED_QUERY.where(Notice.id == notice_id))
     if notice is None:
         raise NotFoundError(Notice.__name__)
     return notice
 
 
 def list_featured_notices() -> Sequence[Notice]:
-    query = _select_published_notices().where(Notice.is_featured).order_by(Notice.published_at.desc())
-    return db.session.scalars(query.limit(MAX_FEATURED_COUNT)).all()
+    return db.session.scalars(FEATURED_QUERY).all()
 
 
 def list_level_benefits() -> list[LevelBenefit]:
     benefits = db.session.scalars(select(LevelBenefit).order_by(LevelBenefit.id))
     return sorted(benefits, key=lambda benefit: list(Level).index(benefit.level))
-
-
-def _select_published_notices() -> Select[Notice]:
-    return select(Notice).where(Notice.published_at <= get_current_time())
 
 
 def _build_pinned_notice() -> Notice:

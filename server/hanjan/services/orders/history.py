@@ -2,9 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import exists, select, union_all
+from sqlalchemy import Select, bindparam, exists, select, union_all
+from sqlalchemy.orm import load_only
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
@@ -15,6 +17,15 @@ from hanjan.models.payments import Payment
 from hanjan.models.stores import Store
 from hanjan.services.orders.queue import QueueEstimate, estimate_placed_order
 from hanjan.services.queries import Page, PageRequest, fetch_page, get_row
+
+# Lists read less than half of an order's columns.
+SUMMARY_QUERY = select(Order).options(
+    load_only(
+        *(Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
+        *(Order.store_id, Order.store_name, Order.items, Order.subtotal, Order.discount),
+        *(Order.mode, Order.plate, Order.delivery_address, Order.lat, Order.lng),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -52,20 +63,25 @@ def get_order_detail(order: Order) -> OrderDetail:
 
 
 def fetch_order_page(user_id: UUID, page: PageRequest) -> Page[Order]:
-    return fetch_page(select(Order).where(Order.user_id == user_id), page)
+    return fetch_page(SUMMARY_QUERY.where(Order.user_id == user_id), page)
 
 
 def list_current_orders(user_id: UUID) -> Sequence[Order]:
     """Return the member's open orders and latest finished one, newest first, in one query."""
-    order_ids = select(Order.id).where(Order.user_id == user_id).correlate(None)
-    last_finished_id = order_ids.where(Order.status.in_(FINISHED_STATUSES)).order_by(Order.id.desc()).limit(1)
-    current_ids = union_all(
-        order_ids.where(Order.closed_at.is_(None)), select(last_finished_id.scalar_subquery())
-    )
-    return db.session.scalars(select(Order).where(Order.id.in_(current_ids)).order_by(Order.id.desc())).all()
+    return db.session.scalars(_select_current_orders(), {"user_id": user_id}).all()
 
 
 def has_ordered_from_store(user_id: UUID, store_id: UUID) -> bool:
     """A cancelled order does not count: it may have gone to the wrong store."""
     is_match = (Order.user_id == user_id) & (Order.store_id == store_id) & Order.refunded_at.is_(None)
     return db.session.scalars(select(exists().where(is_match))).one()
+
+
+@cache
+def _select_current_orders() -> Select[Order]:
+    order_ids = select(Order.id).where(Order.user_id == bindparam("user_id")).correlate(None)
+    last_finished_id = order_ids.where(Order.status.in_(FINISHED_STATUSES)).order_by(Order.id.desc()).limit(1)
+    current_ids = union_all(
+        order_ids.where(Order.closed_at.is_(None)), select(last_finished_id.scalar_subquery())
+    )
+    return SUMMARY_QUERY.where(Order.id.in_(current_ids)).order_by(Order.id.desc())

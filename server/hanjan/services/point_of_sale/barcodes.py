@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hanjan.errors.point_of_sale import BarcodeInvalidError
 from hanjan.extensions import db
@@ -30,6 +30,7 @@ from hanjan.services.sales.paying import require_card_accepted
 CARD_NUMBER_LENGTH = 16
 MAX_WRONG_GUESS_COUNT = 10
 WRONG_GUESS_WINDOW = timedelta(minutes=10)
+CARD_QUERY = select(Card).where(Card.number == bindparam("number"))
 
 
 @dataclass(frozen=True)
@@ -92,7 +93,7 @@ def get_scanned_coupon(cashier: Cashier, barcode: str) -> Coupon:
 def authorize_card(cashier: Cashier, barcode: str) -> AuthorizedCard:
     """Lock the barcode's card and its owner, check that the store can use it, and reserve its code."""
     require_card_accepted(cashier.store)
-    card = db.session.scalar(select(Card).where(Card.number == barcode[:CARD_NUMBER_LENGTH]))
+    card = db.session.scalar(CARD_QUERY, {"number": barcode[:CARD_NUMBER_LENGTH]})
     if card is None:
         raise BarcodeInvalidError
     card = lock_card_and_owner(card.id)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from hanjan.clock import get_current_time
 from hanjan.errors.point_of_sale import BarcodeExpiredError, BarcodeReservedError, BarcodeUsedError
@@ -18,6 +18,12 @@ CODE_LIFETIME = timedelta(seconds=60)
 RESERVATION_LIFETIME = timedelta(minutes=3)
 # Until it is purged, an old code is reported as expired and does not count as a wrong guess.
 EXPIRED_CODE_RETENTION = timedelta(hours=1)
+CODE_QUERY = (
+    select(PaymentCode)
+    .where(PaymentCode.card_id == bindparam("card_id"), PaymentCode.barcode_hash == bindparam("barcode_hash"))
+    .order_by(PaymentCode.id.desc())
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -37,12 +43,7 @@ def issue_barcode(user_id: UUID, card_id: UUID) -> PaymentBarcode:
 
 
 def find_payment_code(card_id: UUID, barcode: str) -> PaymentCode | None:
-    return db.session.scalar(
-        select(PaymentCode)
-        .where(PaymentCode.card_id == card_id, PaymentCode.barcode_hash == hash_credential(barcode))
-        .order_by(PaymentCode.id.desc())
-        .limit(1)
-    )
+    return db.session.scalar(CODE_QUERY, {"card_id": card_id, "barcode_hash": hash_credential(barcode)})
 
 
 def reserve_payment_code(code: PaymentCode, store_id: UUID) -> None:

@@ -11,6 +11,7 @@ from hanjan.clock import get_current_time
 from hanjan.errors.common import NotFoundError
 from hanjan.errors.coupons import CouponUnavailableError
 from hanjan.extensions import db
+from hanjan.models.base import CURRENT_TIME
 from hanjan.models.coupons import Coupon, CouponSource, CouponStatus, CouponTemplate
 from hanjan.models.notifications import NotificationKind
 from hanjan.services.credentials import generate_digits
@@ -86,7 +87,7 @@ def set_coupon_status(coupon: Coupon, status: CouponStatus) -> None:
 
 
 def match_active_coupons() -> ColumnElement[bool]:
-    return (Coupon.status == CouponStatus.ACTIVE) & (Coupon.expires_at > get_current_time())
+    return (Coupon.status == CouponStatus.ACTIVE) & (Coupon.expires_at > CURRENT_TIME)
 
 
 def count_active_coupons(user_id: UUID) -> int:
