@@ -5,10 +5,10 @@ import type { OrderRequest } from '@/lib/api/orders';
 
 import { addPaymentMethod, buyCard, createMember, signInAs } from '../support/accounts';
 import { changeSettings, openApp } from '../support/app';
+import { findStoreId } from '../support/catalog';
 import {
   advanceOrder,
   DELIVERY_ADDRESS,
-  findStoreId,
   openCheckout,
   openOrder,
   placeOrder,
@@ -80,7 +80,7 @@ captureScreens('orders', [
     async show(page, t) {
       await showShortfall(page, t);
       await getButton(page, t('orders.paySource.split')).click();
-      await page.getByText(t('orders.earn.reason.split_payment')).scrollIntoViewIfNeeded();
+      await page.getByText(t('orders.receipt.subtotal')).scrollIntoViewIfNeeded();
     },
   },
   {

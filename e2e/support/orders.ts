@@ -8,8 +8,8 @@ import type { StackRoute } from '@/testing/routes';
 
 import { type Account, postDevRoute } from './accounts';
 import { openApp } from './app';
+import { findStoreId, STAFF_STORE_NAME } from './catalog';
 
-export const STAFF_STORE_NAME = '성수 DT점';
 export const DELIVERY_ADDRESS = {
   address: '서울 성동구 왕십리로 83, 1204호',
   lat: 37.5462,
@@ -18,12 +18,6 @@ export const DELIVERY_ADDRESS = {
 
 /** By the item's English name. */
 type Quantities = Record<string, number>;
-
-export async function findStoreId(account: Account, name = STAFF_STORE_NAME): Promise<string> {
-  const store = (await account.request('GET /stores')).items.find((item) => item.name === name);
-  if (!store) throw new Error(`The seed has no store named ${name}.`);
-  return store.id;
-}
 
 export async function createLines(
   account: Account,
@@ -44,7 +38,7 @@ export async function placeOrder(
   overrides: Partial<OrderRequest> = {},
 ) {
   const body = {
-    storeId: await findStoreId(account),
+    storeId: await findStoreId(account, STAFF_STORE_NAME),
     mode: 'pickup' as const,
     items: await createLines(account, quantities),
     cardId: (await account.request('GET /cards')).items[0]?.id,
@@ -63,12 +57,14 @@ export async function advanceOrder(account: Account, stepCount: number): Promise
     await postDevRoute('/dev/orders/advance', {}, account);
 }
 
-export function openOrder(page: Page, account: Account, orderId: string): Promise<void> {
+/** Opens an order with the member's current stamps, so that no earlier reward is celebrated. */
+export async function openOrder(page: Page, account: Account, orderId: string): Promise<void> {
   const routes: StackRoute[] = [
     { name: 'MemberTabs' },
     { name: 'OrderStatus', params: { orderId } },
   ];
-  return openApp(page, { account, routes });
+  const user = await account.request('GET /me');
+  await openApp(page, { account: { ...account, user }, routes });
 }
 
 /** Opens checkout with a saved cart, by default for pickup at the staff's store. */
@@ -79,7 +75,7 @@ export async function openCheckout(
   overrides: Partial<Cart> = {},
 ): Promise<void> {
   const lines = await createLines(account, quantities);
-  const state = { storeId: await findStoreId(account), lines, ...overrides };
+  const state = { storeId: await findStoreId(account, STAFF_STORE_NAME), lines, ...overrides };
   await page.addInitScript(
     ({ key, value }) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
     { key: `user.${account.user.id}.cart`, value: JSON.stringify({ state, version: 0 }) },

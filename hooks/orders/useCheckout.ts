@@ -1,11 +1,11 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/useApi';
+import { useIsOnline } from '@/hooks/app/useConnection';
 import { useCartStore } from '@/hooks/catalog/useCartStore';
 import { useDevicePosition } from '@/hooks/catalog/useDevicePosition';
 import { useMenu } from '@/hooks/catalog/useMenu';
 import { useStoreState } from '@/hooks/catalog/useStoreState';
-import { isConnectionError } from '@/lib/api/errors';
 import type { QuoteRequest } from '@/lib/api/orders';
 import { calculateDistanceM } from '@/lib/catalog/distance';
 import { createQuoteRequest } from '@/lib/orders/checkout';
@@ -29,6 +29,7 @@ function useQuote(request: QuoteRequest | null) {
 /** The cart with its store and pay source, and the server's quote for them. */
 export function useCheckout() {
   const cart = useCartStore((state) => state);
+  const isOnline = useIsOnline();
   const menuQuery = useMenu();
   const storeQuery = useStoreState(cart.storeId);
   const store = storeQuery.data?.store;
@@ -45,16 +46,13 @@ export function useCheckout() {
 
   const queries = [menuQuery, paySource.cardsQuery, ...(cart.storeId ? [storeQuery] : [])];
   const missingQueries = queries.filter((query) => !query.data);
-  const connectionError = isConnectionError(quoteQuery.error) ? quoteQuery.error : null;
 
   return {
     isLoading: missingQueries.length > 0 || (quoteQuery.isLoading && !quoteQuery.isFetched),
+    isOnline,
     /** Set when checkout cannot be shown at all. A refused quote is `quoteQuery.error`. */
-    loadError: connectionError ?? missingQueries.find((query) => query.error)?.error,
-    reload: () =>
-      Promise.all(
-        [...missingQueries, ...(request ? [quoteQuery] : [])].map((query) => query.refetch()),
-      ),
+    loadError: missingQueries.find((query) => query.error)?.error,
+    reload: () => Promise.all(queries.map((query) => query.refetch())),
     cart,
     store,
     distanceM: store && origin ? calculateDistanceM(origin, store) : null,

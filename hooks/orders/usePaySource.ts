@@ -35,6 +35,8 @@ export function usePaySource(isCardAccepted: boolean) {
     methodChoice,
     isCardAccepted,
     hasAvailableCard: availableCard !== undefined,
+    /** False for a split with no payment method, which the server quotes as the card alone. */
+    areSharesKnown: kind !== 'split' || paymentMethodId !== undefined,
     selectKind,
     selectCard,
     setCardAmount,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import PaymentMethodGate from '@/components/cards/PaymentMethodGate';
-import { AmountText, Button, InlineNotice, KeyValueRow } from '@/components/shared';
+import { AmountText, AppText, Button, InlineNotice } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useCartFix } from '@/hooks/orders/useCartFix';
 import type { Checkout } from '@/hooks/orders/useCheckout';
@@ -17,6 +17,26 @@ interface CheckoutFooterProps {
   onTopup: () => void;
   /** The button that pays. */
   children: ReactNode;
+}
+
+function FooterTotal({ quote, areSharesKnown }: { quote: OrderQuote; areSharesKnown: boolean }) {
+  const { t } = useTranslation();
+  const isEarning = quote.noEarnReason === null;
+  return (
+    <View accessible className="flex-row items-center justify-between gap-4">
+      <View className="shrink">
+        <AppText variant="button">{t('orders.receipt.total')}</AppText>
+        {areSharesKnown && (
+          <AppText variant="captionStrong" color={isEarning ? 'onRewardSoft' : 'textMuted'}>
+            {isEarning
+              ? t('orders.earn.summary', { unitCount: quote.rewardUnitCount })
+              : t('orders.earn.summaryNone')}
+          </AppText>
+        )}
+      </View>
+      <AmountText amount={quote.total} variant="numeralSm" />
+    </View>
+  );
 }
 
 function QuoteRefusal({ quoteQuery: { error, refetch } }: Pick<Checkout, 'quoteQuery'>) {
@@ -91,13 +111,7 @@ export default function CheckoutFooter(props: CheckoutFooterProps) {
 
   return (
     <>
-      {quote && (
-        <KeyValueRow
-          isEmphasized
-          label={t('orders.receipt.total')}
-          value={<AmountText amount={quote.total} variant="numeralSm" />}
-        />
-      )}
+      {quote && <FooterTotal quote={quote} areSharesKnown={paySource.areSharesKnown} />}
       {renderAction()}
     </>
   );

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorStateView, Screen, ScreenHeader, Skeleton, SkeletonGroup } from '@/components/shared';
+import {
+  ErrorStateView,
+  OfflineStateView,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/shared';
 import { useTopup } from '@/hooks/cards/useCardMutations';
 import { useCheckout } from '@/hooks/orders/useCheckout';
 
@@ -29,7 +36,7 @@ export default function CheckoutForm() {
   const topup = useTopup();
   const [openSheet, setOpenSheet] = useState<CheckoutSheet | null>(null);
   const { form, placement } = useCheckoutForm(checkout, () => setOpenSheet('farStore'));
-  const { loadError, isLoading, quoteQuery } = checkout;
+  const { isOnline, loadError, isLoading, reload, quoteQuery } = checkout;
   const closeSheet = () => setOpenSheet(null);
 
   function confirmStore() {
@@ -43,16 +50,9 @@ export default function CheckoutForm() {
   }
 
   function renderContent() {
-    if (loadError) {
-      const offlineMessage = t('orders.checkout.offline');
-      return (
-        <ErrorStateView
-          error={loadError}
-          onRetry={checkout.reload}
-          offlineMessage={offlineMessage}
-        />
-      );
-    }
+    if (!isOnline)
+      return <OfflineStateView message={t('orders.checkout.offline')} onRetry={reload} />;
+    if (loadError) return <ErrorStateView error={loadError} onRetry={reload} />;
     if (isLoading) return SKELETON;
     return (
       <CheckoutSections checkout={checkout} onOpenSheet={setOpenSheet}>
@@ -61,7 +61,7 @@ export default function CheckoutForm() {
     );
   }
 
-  const footer = !loadError && !isLoading && (
+  const footer = isOnline && !loadError && !isLoading && (
     <CheckoutFooter
       checkout={checkout}
       isPaying={placement.isPending}

@@ -22,8 +22,7 @@ export default function CheckoutSections({
   children,
 }: CheckoutSectionsProps) {
   const { quote, paySource } = checkout;
-  // Without a payment method, the server quotes a split as if the card paid alone.
-  const areSharesKnown = paySource.kind !== 'split' || paySource.methodChoice.paymentMethod;
+  const { areSharesKnown } = paySource;
   return (
     <>
       <CartCard checkout={checkout} />

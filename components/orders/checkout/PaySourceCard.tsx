@@ -56,7 +56,6 @@ function CardOfferRow({ paySource }: Pick<PaySourceCardProps, 'paySource'>) {
       icon="award"
       tone="reward"
       title={t(hasAvailableCard ? 'orders.paySource.useCard' : 'orders.paySource.buyCard')}
-      subtitle={t('orders.paySource.cardBenefit')}
       onPress={() => (hasAvailableCard ? selectKind('card') : navigation.navigate('BuyCard'))}
     />
   );
@@ -79,6 +78,7 @@ export default function PaySourceCard(props: PaySourceCardProps) {
       {card && (
         <CardBalanceRow
           card={card}
+          thumbnailWidth={40}
           trailing={<ShareAmount amount={quote?.cardAmount} />}
           onPress={() => onOpenSheet('card')}
         />

@@ -3,11 +3,20 @@ import { View } from 'react-native';
 
 import { AppText, FeaturePanel } from '@/components/shared';
 import type { OrderDetail } from '@/lib/api/orders';
-import { getDisplayStatus } from '@/lib/orders/progress';
+import { getDisplayStatus, isOrderOpen } from '@/lib/orders/progress';
+
+const MAX_LARGE_PICKUP_NO = 999;
+
+/** A closed order's number may belong to someone else by now, so it must not look collectable. */
+function getNumberVariant(order: OrderDetail) {
+  if (!isOrderOpen(order)) return 'numeralSm';
+  return order.pickupNo > MAX_LARGE_PICKUP_NO ? 'numeralLg' : 'numeralXl';
+}
 
 export default function OrderHero({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
-  const numberLabel = order.mode === 'pickup' ? 'pickupNumber' : 'orderNumber';
+  const numberLabel =
+    order.mode === 'pickup' && isOrderOpen(order) ? 'pickupNumber' : 'orderNumber';
   return (
     <FeaturePanel imageUrl={order.items[0]?.thumbnailUrl} className="min-h-[220px]">
       <View className="max-w-[60%] gap-1">
@@ -18,11 +27,11 @@ export default function OrderHero({ order }: { order: OrderDetail }) {
           {order.storeName} · {t(`orders.mode.${order.mode}`)}
         </AppText>
       </View>
-      <View accessible className="-mb-3">
+      <View accessible className="-mb-2">
         <AppText variant="bodySmallStrong" color="featureLabel">
           {t(`orders.progress.${numberLabel}`)}
         </AppText>
-        <AppText variant="numeralXl" color="white" allowFontScaling={false}>
+        <AppText variant={getNumberVariant(order)} color="white" allowFontScaling={false}>
           {order.pickupNo}
         </AppText>
       </View>

@@ -37,6 +37,17 @@ describe('before payment', () => {
     expect(await screen.findByText(/담아 둔 메뉴는 그대로 있어요/)).toBeOnTheScreen();
   });
 
+  it('hides the pay button while the connection is lost, and recovers by itself', async () => {
+    const { device } = await renderCheckout();
+    await screen.findByText('결제하고 주문하기');
+
+    await device.setNetworkConnected(false);
+    expect(screen.queryByText('결제하고 주문하기')).toBeNull();
+
+    await device.setNetworkConnected(true);
+    expect(await screen.findByText('결제하고 주문하기')).toBeOnTheScreen();
+  });
+
   it('asks for a store when the cart has none', async () => {
     await renderCheckout({ cart: { storeId: null } });
 
