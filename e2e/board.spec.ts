@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { buildBoardOrder } from '@/testing/fixtures/board';
 
-import { buyCard, createMember, signInAs, type Account } from './support/accounts';
-import { changeSettings, openApp } from './support/app';
+import { buyCard, createMember, type Account } from './support/accounts';
+import { changeSettings } from './support/app';
+import { findOrderCard, openBoard } from './support/board';
 import { expect, test } from './support/fixtures';
 import { advanceOrder, placeOrder } from './support/orders';
 
@@ -13,22 +12,6 @@ async function createCustomer(): Promise<Account> {
   const member = await createMember();
   await buyCard(member, 50_000);
   return member;
-}
-
-async function openBoard(page: Page): Promise<void> {
-  await openApp(page, { account: await signInAs('staff') });
-  await page.getByRole('radio', { name: /^전체 \d/ }).waitFor();
-}
-
-/** Other tests leave orders at this store, and the list draws only the cards near the viewport. */
-async function findOrderCard(page: Page, pickupNo: number) {
-  const card = page.getByTestId(`board-order-${pickupNo}`);
-  await expect(async () => {
-    await page.mouse.move(195, 420);
-    if (!(await card.isVisible())) await page.mouse.wheel(0, 500);
-    await expect(card).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [100] });
-  return card;
 }
 
 function getOrder(member: Account, orderId: string) {

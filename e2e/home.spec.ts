@@ -7,6 +7,9 @@ import { expect, test } from './support/fixtures';
 import { advanceOrder, placeOrder } from './support/orders';
 import { chargeBarcode } from './support/sales';
 
+// At a scale of 1, a bar is not a whole number of pixels and some codes do not decode.
+test.use({ deviceScaleFactor: 2 });
+
 const TWO_LATTES = { 'Caffè latte': 2 };
 
 /** A trial click waits until the sheet has stopped moving. */

@@ -85,7 +85,7 @@ export default function PayCards({ cards, updatedAt, onClose }: PayCardsProps) {
 
   return (
     <>
-      <Carousel onIndexChange={setIndex} peekWidth={isCompact ? 12 : 40}>
+      <Carousel onIndexChange={setIndex} peekWidth={isCompact ? 12 : 24}>
         {cards.map((card) => (
           <CardPage key={card.id} card={card} balanceLabel={balanceLabel} isCompact={isCompact} />
         ))}

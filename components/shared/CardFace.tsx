@@ -7,6 +7,7 @@ import { getCardArtwork } from '@/constants/artwork';
 import { CARD_ASPECT_RATIO } from '@/constants/layout';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 
 import AmountText from './AmountText';
 import AppText from './AppText';
@@ -60,6 +61,8 @@ export default function CardFace({
 }: CardFaceProps) {
   const { t } = useTranslation();
   const shadowStyle = useShadowStyle('cardFace');
+  // On a narrow screen the large numerals would reach the drawing in the right half.
+  const amountVariant = useIsNarrowScreen() ? 'numeralSm' : 'numeralMd';
   const radiusClassName = isAttached ? 'rounded-t-card' : 'rounded-card';
   return (
     <View className={`w-full flex-row ${radiusClassName}`} style={!isAttached && shadowStyle}>
@@ -83,7 +86,7 @@ export default function CardFace({
         <View className="items-start gap-0.5">
           <FaceText text={amountLabel} />
           {amount !== undefined && (
-            <AmountText amount={amount} variant="numeralMd" color="white" isAnimated />
+            <AmountText amount={amount} variant={amountVariant} color="white" isAnimated />
           )}
           <FaceText text={caption} />
           {children}
