@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { AppText, ChoiceChips, SegmentedControl, Stepper } from '@/components/shared';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { listSelectedChoices, type SelectedChoice } from '@/lib/catalog/options';
 import type { OptionGroup, OptionSelection } from '@/lib/catalog/types';
@@ -18,9 +17,8 @@ interface GroupControlProps extends SelectedChoice {
 }
 
 function CountControl({ group, choice, onSelect }: GroupControlProps) {
-  const localize = useLocalizedText();
-  const { formatSignedWon } = useFormatters();
-  const label = localize(group.name, group.nameEn);
+  const { formatSignedWon, getLocalizedText } = useFormatters();
+  const label = getLocalizedText(group, 'name');
   const count = group.choices.indexOf(choice);
   // At a count of 0, the price of the first unit tells what one costs.
   const price = group.choices[Math.max(count, 1)]?.price ?? 0;
@@ -45,13 +43,12 @@ function CountControl({ group, choice, onSelect }: GroupControlProps) {
 }
 
 function ChoiceControl({ group, choice, onSelect }: GroupControlProps) {
-  const localize = useLocalizedText();
-  const { formatSignedWon } = useFormatters();
-  const label = localize(group.name, group.nameEn);
-  const options = group.choices.map(({ id, name, nameEn, price }) => ({
-    value: id,
-    label: localize(name, nameEn),
-    description: price > 0 ? formatSignedWon(price) : undefined,
+  const { formatSignedWon, getLocalizedText } = useFormatters();
+  const label = getLocalizedText(group, 'name');
+  const options = group.choices.map((option) => ({
+    value: option.id,
+    label: getLocalizedText(option, 'name'),
+    description: option.price > 0 ? formatSignedWon(option.price) : undefined,
   }));
   const controlProps = { accessibilityLabel: label, value: choice.id, onChange: onSelect };
 

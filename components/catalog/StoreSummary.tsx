@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Artwork } from '@/components/shared';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { LocatedStore } from '@/lib/catalog/types';
 import { formatDistance } from '@/lib/format';
 
 import StoreTags from './StoreTags';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 export interface StoreSummaryProps {
   store: LocatedStore;
@@ -18,7 +17,7 @@ export interface StoreSummaryProps {
 }
 
 export default function StoreSummary({ store, now, isRecent, trailing }: StoreSummaryProps) {
-  const tileSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 52 : 70;
+  const tileSize = useIsNarrowScreen() ? 52 : 70;
   return (
     <View className="flex-row items-center gap-3">
       <View

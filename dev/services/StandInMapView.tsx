@@ -7,6 +7,7 @@ import { AppText, Artwork, IconButton } from '@/components/shared';
 import { COLOR_TOKENS, SHADOWS } from '@/constants/colors';
 import type { MapViewport, MapViewProps } from '@/lib/device/map/types';
 
+import CountryOutline from './map/CountryOutline';
 import {
   clusterPins,
   convertMetresToPixels,
@@ -19,6 +20,7 @@ import StreetPattern from './map/StreetPattern';
 
 const MIN_ZOOM = 5;
 const MAX_ZOOM = 18;
+const MIN_STREET_ZOOM = 9;
 /** The box in which a marker is aligned to its point. */
 const ANCHOR_BOX_SIZE = 240;
 
@@ -120,12 +122,16 @@ export default function StandInMapView(props: MapViewProps) {
       <GestureDetector gesture={gesture}>
         <View testID="map" collapsable={false} style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
-            <StreetPattern
-              center={worldCenter}
-              width={width}
-              height={height}
-              colorScheme={colorScheme}
-            />
+            {zoom < MIN_STREET_ZOOM ? (
+              <CountryOutline origin={origin} zoom={zoom} colorScheme={colorScheme} />
+            ) : (
+              <StreetPattern
+                center={worldCenter}
+                width={width}
+                height={height}
+                colorScheme={colorScheme}
+              />
+            )}
             {circles.map((circle) => {
               const { x, y } = convertToScreen(projectPoint(circle, zoom));
               const radius = convertMetresToPixels(circle.radiusM, circle.lat, zoom);
@@ -136,7 +142,7 @@ export default function StandInMapView(props: MapViewProps) {
                   cx={x}
                   cy={y}
                   r={radius}
-                  fillOpacity={0.06}
+                  fillOpacity={0.025}
                   strokeOpacity={0.5}
                   {...paint}
                 />
@@ -155,7 +161,7 @@ export default function StandInMapView(props: MapViewProps) {
           <View style={styles.marker}>{element}</View>
         </Anchored>
       ))}
-      <View className="absolute right-4 top-[30%] gap-2">
+      <View className="absolute right-4 top-[24%] gap-2">
         <IconButton icon="plus" label="Zoom in" onPress={() => moveCamera({ x: 0, y: 0 }, 1)} />
         <IconButton icon="minus" label="Zoom out" onPress={() => moveCamera({ x: 0, y: 0 }, -1)} />
       </View>

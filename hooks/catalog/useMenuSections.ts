@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
+import { useFormatters } from '@/hooks/shared/useFormatters';
 import { groupByCategory, listRecommendedItems } from '@/lib/catalog/menuSections';
 import type { MenuItem } from '@/lib/catalog/types';
 
 /** The recommendations, if there are any, then each category; the first is selected at the start. */
 export function useMenuSections(menu: MenuItem[]) {
   const { t } = useTranslation();
-  const localize = useLocalizedText();
+  const { getLocalizedText } = useFormatters();
   const [selectedValue, selectSection] = useState<string>();
   const sections = [
     {
@@ -16,10 +16,10 @@ export function useMenuSections(menu: MenuItem[]) {
       label: t('catalog.menu.recommended'),
       items: listRecommendedItems(menu),
     },
-    ...groupByCategory(menu).map(({ name, nameEn, items }) => ({
-      value: `category:${name}`,
-      label: localize(name, nameEn),
-      items,
+    ...groupByCategory(menu).map((category) => ({
+      value: `category:${category.name}`,
+      label: getLocalizedText(category, 'name'),
+      items: category.items,
     })),
   ].filter(({ items }) => items.length > 0);
   const selectedSection = sections.find(({ value }) => value === selectedValue) ?? sections[0];

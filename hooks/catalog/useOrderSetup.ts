@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/shared/useCurrentTime';
 import { useIsScreenFocused } from '@/hooks/shared/useIsScreenFocused';
+import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import { STATUS_REFRESH_INTERVAL_MS } from '@/lib/catalog/hours';
 import { isOfferedForMode, locateStores } from '@/lib/catalog/storeLists';
 import { suggestStores } from '@/lib/catalog/storeSuggestions';
@@ -12,7 +13,7 @@ import { useDevicePosition } from './useDevicePosition';
 import { useOrderPreferences, useSavePlate } from './useOrderPreferences';
 import { useStores } from './useStores';
 
-/** With the field that the other modes add, fewer stores keep the button in view. */
+/** Few enough to keep the button in view, with the field that a mode adds. */
 const SUGGESTION_COUNTS = { pickup: 3, drive: 2, delivery: 2 };
 
 export interface OrderDraft {
@@ -28,6 +29,7 @@ export function useOrderSetup(initialDraft: OrderDraft) {
   const storesQuery = useStores();
   const preferences = useOrderPreferences().data;
   const savePlate = useSavePlate();
+  const isShortScreen = useIsShortScreen();
   const now = useCurrentTime(STATUS_REFRESH_INTERVAL_MS);
 
   const mode = draft.mode ?? cart.mode;
@@ -46,7 +48,7 @@ export function useOrderSetup(initialDraft: OrderDraft) {
     stores,
     requiredStoreIds: [draft.storeId, keptStoreId],
     recentStoreIds,
-    count: SUGGESTION_COUNTS[mode],
+    count: isShortScreen ? 1 : SUGGESTION_COUNTS[mode],
     now,
   });
   const selectedStore =
@@ -57,7 +59,9 @@ export function useOrderSetup(initialDraft: OrderDraft) {
   /** Rejects if the server refuses the plate. */
   async function confirmSetup(storeId: string) {
     if (mode === 'drive') cart.updateCart({ plate: (await savePlate.mutateAsync(plate)).plate });
-    cart.updateCart({ mode, storeId, address });
+    if (mode === 'delivery' && address)
+      cart.changeAddress({ address: address.address, lat: address.lat, lng: address.lng });
+    cart.updateCart({ mode, storeId });
     setDraft({});
   }
 

@@ -71,7 +71,7 @@ export default function StoreListView({ finder }: { finder: StoreFinder }) {
   const title = location.position && stores && stores.length > 0 && (
     <View className="flex-row items-center gap-3">
       <AppText variant="heading2" role="heading" className="flex-1">
-        {t(isByRegion || finder.isNarrowed ? 'catalog.finder.stores' : 'catalog.finder.nearby')}{' '}
+        {t('catalog.finder.stores')}{' '}
         <TextSpan color="primary">{formatNumber(stores.length)}</TextSpan>
       </AppText>
       <TextButton

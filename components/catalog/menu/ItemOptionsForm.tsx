@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AmountText, AppText, Button, Stepper, Tag } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
 import { type CartLine, MAX_LINE_QUANTITY } from '@/lib/catalog/cartLines';
 import { resolveOptions } from '@/lib/catalog/options';
 import type { MenuItem } from '@/lib/catalog/types';
@@ -24,14 +23,14 @@ interface ItemOptionsFormProps {
 
 function ItemTitle({ item }: { item: MenuItem }) {
   const { t } = useTranslation();
-  const localize = useLocalizedText();
-  const description = localize(item.description, item.descriptionEn);
+  const { getLocalizedText } = useFormatters();
+  const description = getLocalizedText(item, 'description');
   return (
     <View className="gap-1.5">
       <View className="flex-row items-start gap-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <AppText variant="heading1" role="heading" className="shrink">
-            {localize(item.name, item.nameEn)}
+            {getLocalizedText(item, 'name')}
           </AppText>
           {item.earnsReward && <Tag label={t('catalog.item.earns')} tone="reward" icon="award" />}
         </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton, MenuItemCard, PagedList, Skeleton, SurfaceCard } from '@/components/shared';
 import type { QueryState } from '@/components/shared/QueryView';
 import { useCartStore } from '@/hooks/catalog/useCartStore';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
+import { useFormatters } from '@/hooks/shared/useFormatters';
 import { resolveOptions } from '@/lib/catalog/options';
 import type { MenuItem } from '@/lib/catalog/types';
 import { showToast } from '@/stores/toastStore';
@@ -29,6 +29,11 @@ function groupIntoRows(items: MenuItem[]) {
 function GridSkeleton() {
   return (
     <View className="flex-row flex-wrap gap-3">
+      <View className="w-full flex-row gap-2 pb-1">
+        {Array.from({ length: 4 }, (_, index) => (
+          <Skeleton key={index} className="h-9 flex-1 rounded-full" />
+        ))}
+      </View>
       {Array.from({ length: 6 }, (_, index) => (
         <SurfaceCard key={index} isPadded={false} className="grow basis-2/5">
           <Skeleton className="h-[156px] rounded-t-card" />
@@ -45,16 +50,17 @@ function GridSkeleton() {
 function GridCell({ item, isSoldOut }: { item: MenuItem; isSoldOut: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const localize = useLocalizedText();
+  const { getLocalizedText } = useFormatters();
   const addLine = useCartStore((state) => state.addLine);
-  const name = localize(item.name, item.nameEn);
-  const { options, unitPrice, thumbnailUrl, description, descriptionEn } = resolveOptions(item);
+  const name = getLocalizedText(item, 'name');
+  const defaults = resolveOptions(item);
+  const { options, unitPrice, thumbnailUrl } = defaults;
 
   function addWithDefaults() {
     if (!addLine({ menuItemId: item.id, options, quantity: 1 }))
       return showToast(t('catalog.cart.limit'), 'error');
     // The toast names the options, since the member has not seen them.
-    const details = localize(description, descriptionEn);
+    const details = getLocalizedText(defaults, 'description');
     showToast(t('catalog.cart.added', { name: details ? `${name} (${details})` : name }));
   }
 

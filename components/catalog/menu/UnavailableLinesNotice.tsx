@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@/components/shared';
 import { useCartStore } from '@/hooks/catalog/useCartStore';
-import { useLocalizedText } from '@/hooks/shared/useLocalizedText';
+import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { CheckedLine } from '@/lib/catalog/cartLines';
 
 /** Names the lines of the cart that this store cannot make. They leave it only on request. */
 export default function UnavailableLinesNotice({ lines }: { lines: CheckedLine[] }) {
   const { t } = useTranslation();
-  const localize = useLocalizedText();
+  const { getLocalizedText } = useFormatters();
   const removeLines = useCartStore((state) => state.removeLines);
   const names = lines.map(({ item }) =>
-    item ? localize(item.name, item.nameEn) : t('catalog.cart.discontinued'),
+    item ? getLocalizedText(item, 'name') : t('catalog.cart.discontinued'),
   );
   return (
     <InlineNotice

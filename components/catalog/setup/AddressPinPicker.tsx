@@ -11,6 +11,7 @@ import {
 } from '@/components/shared';
 import { useMapViewport } from '@/hooks/catalog/useMapViewport';
 import { useStores } from '@/hooks/catalog/useStores';
+import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import {
   CITY_ZOOM,
   findRegionCenter,
@@ -40,6 +41,7 @@ export default function AddressPinPicker({ point, error, onChange }: AddressPinP
   const { viewport, setViewport } = useMapViewport(
     point && { center: point, zoom: NEIGHBOURHOOD_ZOOM },
   );
+  const isShortScreen = useIsShortScreen();
   const storesQuery = useStores();
   const deliveringStores = (storesQuery.data ?? []).filter((store) => store.deliveryRadiusM > 0);
   const nearestStores = locateStores(deliveringStores, point ?? viewport.center);
@@ -74,7 +76,7 @@ export default function AddressPinPicker({ point, error, onChange }: AddressPinP
             circles={circles}
             chosenPoint={point}
             onMapPress={onChange}
-            className="h-80 rounded-card"
+            className={`rounded-card ${isShortScreen ? 'h-56' : 'h-96'}`}
           />
           <Button
             label={region ?? t('catalog.address.chooseRegion')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Artwork, SurfaceCard } from '@/components/shared';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
+import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { OrderMode } from '@/lib/catalog/types';
 
 const MODES: OrderMode[] = ['pickup', 'drive', 'delivery'];
@@ -16,6 +17,7 @@ interface OrderModePickerProps {
 export default function OrderModePicker({ value, onChange }: OrderModePickerProps) {
   const { t } = useTranslation();
   const colors = useColorTokens();
+  const artworkHeight = useIsShortScreen() ? 44 : 74;
   return (
     <View role="radiogroup" aria-label={t('catalog.setup.title')} className="flex-row gap-2.5">
       {MODES.map((mode) => {
@@ -30,7 +32,7 @@ export default function OrderModePicker({ value, onChange }: OrderModePickerProp
             className="flex-1 items-center gap-0.5 px-1 pb-3.5 pt-3"
             style={isSelected && { backgroundColor: colors.primarySoft }}
           >
-            <Artwork name={mode} width="92%" height={74} />
+            <Artwork name={mode} width="92%" height={artworkHeight} />
             <AppText
               variant="buttonSmall"
               color={isSelected ? 'onPrimarySoft' : 'text'}

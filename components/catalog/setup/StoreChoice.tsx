@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import {
   Button,
+  EmptyStateView,
   InlineNotice,
   SectionHeader,
   SkeletonGroup,
@@ -103,7 +104,11 @@ export default function StoreChoice({ setup, hasMapLink, onConfirm }: StoreChoic
           )}
         </>
       ) : (
-        <Button label={t('catalog.setup.find')} icon="search" onPress={openPicker} />
+        <EmptyStateView
+          icon="coffee"
+          title={t('catalog.setup.chooseStore')}
+          action={{ label: t('catalog.setup.find'), icon: 'search', onPress: openPicker }}
+        />
       )}
       <StorePickerSheet
         setup={setup}

@@ -9,7 +9,7 @@ const BLOCK_SIZE = 64;
 const ROTATION_DEGREES = 14;
 const AVENUE_INTERVAL = 4;
 
-const PALETTES = {
+export const PALETTES = {
   light: { block: '#ECE3D6', park: '#D9E6C8', pond: '#CCD8F3', avenue: '#FFFFFF' },
   dark: { block: '#2A241F', park: '#2A3324', pond: '#252C48', avenue: '#3D3631' },
 } as const;

@@ -54,7 +54,7 @@ export default function MapLibreMapView(props: MapViewProps) {
         <Layer
           id="circle-fills"
           type="fill"
-          paint={{ 'fill-color': colors.primary, 'fill-opacity': 0.06 }}
+          paint={{ 'fill-color': colors.primary, 'fill-opacity': 0.025 }}
         />
         <Layer
           id="circle-outlines"
