@@ -1,0 +1,32 @@
+import type { Coordinates } from '@/lib/device/types';
+
+/** Korea's bounds, which also catch a latitude and a longitude that were swapped. */
+export const COORDINATE_RANGES = { lat: { min: 33, max: 39 }, lng: { min: 124, max: 132 } };
+
+export type CoordinateAxis = keyof Coordinates;
+export type CoordinateTexts = Record<CoordinateAxis, string>;
+
+/** Returns null unless `text` is a decimal number within the range of `axis`. */
+export function parseCoordinate(text: string, axis: CoordinateAxis): number | null {
+  // Some keypads have a decimal comma.
+  const degrees = Number(text.normalize('NFKC').replace(',', '.'));
+  const { min, max } = COORDINATE_RANGES[axis];
+  return degrees >= min && degrees <= max ? degrees : null;
+}
+
+export function parsePoint(texts: CoordinateTexts): Coordinates | null {
+  const lat = parseCoordinate(texts.lat, 'lat');
+  const lng = parseCoordinate(texts.lng, 'lng');
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Reads "37.5447, 127.0557", the form in which map apps copy a position. */
+export function parsePastedPoint(text: string): Coordinates | null {
+  const [lat = '', lng = ''] = text.match(/\d+\.\d+/g) ?? [];
+  return parsePoint({ lat, lng });
+}
+
+/** Six decimals are about 10 cm. */
+export function formatCoordinate(degrees: number): string {
+  return String(Number(degrees.toFixed(6)));
+}
