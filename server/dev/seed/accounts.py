@@ -10,7 +10,7 @@ def seed_accounts() -> None:
         [
             User(nickname="라떼러버", email=constants.MEMBER_EMAIL, phone=constants.MEMBER_PHONE),
             User(
-                nickname="단골손님", email=constants.SECOND_MEMBER_EMAIL, phone=constants.SECOND_MEMBER_PHONE
+                nickname="모카홀릭", email=constants.SECOND_MEMBER_EMAIL, phone=constants.SECOND_MEMBER_PHONE
             ),
             User(
                 nickname="바리스타",
