@@ -6,11 +6,12 @@ import type { Card } from '@/lib/api/cards';
 
 interface CardBalanceRowProps {
   card: Card;
+  thumbnailWidth?: number;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export default function CardBalanceRow({ card, ...rowProps }: CardBalanceRowProps) {
+export default function CardBalanceRow({ card, thumbnailWidth, ...rowProps }: CardBalanceRowProps) {
   const getCardCaption = useCardCaption();
   const getCardName = useCardName();
   return (
@@ -18,7 +19,13 @@ export default function CardBalanceRow({ card, ...rowProps }: CardBalanceRowProp
       {...rowProps}
       title={getCardName(card)}
       subtitle={getCardCaption(card)}
-      leading={<CardThumbnail design={card.design} isFrozen={card.status === 'frozen'} />}
+      leading={
+        <CardThumbnail
+          design={card.design}
+          width={thumbnailWidth}
+          isFrozen={card.status === 'frozen'}
+        />
+      }
     />
   );
 }

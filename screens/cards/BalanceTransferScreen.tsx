@@ -16,7 +16,6 @@ import {
   Screen,
   ScreenHeader,
   StaleDataNotice,
-  Tag,
 } from '@/components/shared';
 import { useTransferBalance } from '@/hooks/cards/useCardMutations';
 import { useCardCaption, useCardName } from '@/hooks/cards/useCardName';
@@ -102,10 +101,7 @@ export default function BalanceTransferScreen({
           }
         >
           <RowGroup>
-            <CardBalanceRow
-              card={card}
-              trailing={<Tag label={t('common.card.frozen')} icon="lock" tone="danger" />}
-            />
+            <CardBalanceRow card={card} />
           </RowGroup>
           <AppText variant="heading1" role="heading" className="my-2">
             {t('cards.transfer.question', { amount: formatWon(card.balance) })}
