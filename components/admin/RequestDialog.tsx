@@ -51,8 +51,8 @@ export default function RequestDialog({
       onConfirm={confirmRequest}
       onClose={closeDialog}
     >
+      {errorMessage && <InlineNotice tone="danger" message={errorMessage} />}
       {children}
-      {errorMessage && <InlineNotice tone="danger" icon="alert-circle" message={errorMessage} />}
     </ConfirmDialog>
   );
 }

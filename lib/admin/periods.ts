@@ -2,7 +2,7 @@ import { extractDigits, formatIsoDate, type DateInput } from '@/lib/format';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const MAX_PERIOD_DAY_COUNT = 93;
-export const PERIOD_PRESETS = ['today', 'yesterday', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
+export const PERIOD_PRESETS = ['yesterday', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
@@ -25,7 +25,6 @@ export function getPresetPeriod(preset: PeriodPreset, now: DateInput = Date.now(
   const yesterday = addDays(today, -1);
   const endOfLastMonth = addDays(getFirstOfMonth(today), -1);
   return {
-    today: { startDate: today, endDate: today },
     yesterday: { startDate: yesterday, endDate: yesterday },
     lastWeek: { startDate: addDays(today, -6), endDate: today },
     thisMonth: { startDate: getFirstOfMonth(today), endDate: today },
@@ -40,9 +39,9 @@ export function findPreset({ startDate, endDate }: Period): PeriodPreset | undef
   });
 }
 
-/** "20270109" → "2027-01-09". Works on a partly typed date too. */
+/** "20270109" or a pasted "2027. 1. 9." → "2027-01-09". Works on a partly typed date too. */
 export function formatTypedDate(text: string): string {
-  const digits = extractDigits(text);
+  const digits = extractDigits(text.replace(/([./]\s*)(\d)(?!\d)/g, '0$2'));
   return [digits.slice(0, 4), digits.slice(4, 6), digits.slice(6, 8)].filter(Boolean).join('-');
 }
 

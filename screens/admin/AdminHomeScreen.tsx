@@ -21,10 +21,10 @@ const DAY_COUNTS = [1, 7, 30];
 function DashboardSkeleton() {
   return (
     <View className="gap-3.5">
-      <Skeleton className="h-48 rounded-panel" />
+      <Skeleton className="h-52 rounded-panel" />
       <View className="flex-row gap-2">
         {DAY_COUNTS.map((key) => (
-          <Skeleton key={key} className="h-[68px] flex-1 rounded-card" />
+          <Skeleton key={key} className="h-[74px] flex-1 rounded-card" />
         ))}
       </View>
     </View>

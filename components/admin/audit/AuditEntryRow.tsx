@@ -2,6 +2,7 @@ import { ListRow } from '@/components/shared';
 import { AUDIT_RESOURCE_STYLES } from '@/constants/auditResources';
 import { useAuditText } from '@/hooks/admin/useAuditText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { ChangeText } from '@/lib/admin/auditText';
 import type { AuditEntry } from '@/lib/api/admin';
 
@@ -22,6 +23,7 @@ export default function AuditEntryRow({
 }) {
   const { formatDateTime } = useFormatters();
   const { sentence, actorName, changes } = useAuditText(entry);
+  const isNarrowScreen = useIsNarrowScreen();
   const style = AUDIT_RESOURCE_STYLES.find(({ resource }) =>
     entry.action.startsWith(`${resource}.`),
   );
@@ -31,7 +33,7 @@ export default function AuditEntryRow({
     <ListRow
       title={sentence}
       subtitle={[...previewLines, `${actorName} · ${formatDateTime(entry.createdAt)}`].join('\n')}
-      icon={style?.icon}
+      icon={isNarrowScreen ? undefined : style?.icon}
       tone={style?.tone}
       onPress={onPress}
     />

@@ -17,6 +17,26 @@ const PAYOUT_ROWS = [
 
 const SECTIONS = [
   {
+    name: 'catalog',
+    rows: [
+      { route: 'AdminStoreList', icon: 'map-pin', tone: 'success', countName: 'storeCount' },
+      { route: 'AdminMenuItemList', icon: 'coffee', tone: 'primary', countName: 'menuItemCount' },
+      {
+        route: 'AdminCouponTemplateList',
+        icon: 'tag',
+        tone: 'reward',
+        countName: 'couponTemplateCount',
+      },
+      { route: 'AdminNoticeList', icon: 'volume-2', tone: 'secondary', countName: 'noticeCount' },
+      {
+        route: 'AdminLevelBenefits',
+        icon: 'award',
+        tone: 'reward',
+        countName: 'levelBenefitCount',
+      },
+    ],
+  },
+  {
     name: 'members',
     rows: [
       { route: 'AdminMemberSearch', icon: 'search', tone: 'secondary', countName: undefined },

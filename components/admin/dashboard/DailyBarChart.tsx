@@ -70,29 +70,31 @@ function Bars({
   };
   const [gradientColor, frontColor] = GRADIENTS[isOnFeaturePanel ? 'reward' : 'pay'];
   return (
-    <BarChart
-      data={bars.map(({ value }, index) => ({
-        value: Math.max(value, minValue),
-        ...(index === selectedIndex
-          ? { showGradient: true, gradientColor, frontColor }
-          : mutedStyle),
-      }))}
-      width={width}
-      height={height}
-      maxValue={maxValue}
-      barWidth={barWidth}
-      barBorderRadius={Math.min(9, barWidth / 2)}
-      spacing={slotWidth - barWidth}
-      initialSpacing={(slotWidth - barWidth) / 2}
-      endSpacing={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      hideAxesAndRules
-      hideYAxisText
-      disablePress
-      disableScroll
-    />
+    <View style={{ marginLeft: (slotWidth - barWidth) / 2 }}>
+      <BarChart
+        data={bars.map(({ value }, index) => ({
+          value: Math.max(value, minValue),
+          ...(index === selectedIndex
+            ? { showGradient: true, gradientColor, frontColor }
+            : mutedStyle),
+        }))}
+        width={width}
+        height={height}
+        maxValue={maxValue}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(9, barWidth / 2)}
+        spacing={slotWidth - barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        hideYAxisText
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 }
 

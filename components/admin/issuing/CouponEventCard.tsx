@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Button, ListRow, ProgressBar, SurfaceCard, Tag } from '@/components/shared';
 import { useCouponEventText } from '@/hooks/admin/useCouponEventText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { CouponEvent } from '@/lib/api/admin';
 
 const STATUS_TONES = { running: 'primary', completed: 'success', stopped: 'neutral' } as const;
@@ -18,6 +19,7 @@ export default function CouponEventCard({
   const { t } = useTranslation();
   const { formatDateTime, getLocalizedText } = useFormatters();
   const { describeAudience, describeBenefit } = useCouponEventText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { status, issuedCount, recipientCount } = event;
   const progressText =
     status === 'completed'
@@ -28,7 +30,7 @@ export default function CouponEventCard({
       <ListRow
         title={getLocalizedText(event, 'name')}
         subtitle={`${describeAudience(event)} · ${describeBenefit(event)}`}
-        icon="gift"
+        icon={isNarrowScreen ? undefined : 'gift'}
         tone="reward"
         trailing={<Tag label={t(`admin.events.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />

@@ -37,7 +37,6 @@ export default function CouponEventDialog({
   return (
     <RequestDialog
       {...dialogProps}
-      icon="gift"
       title={t('admin.events.question')}
       message={t('admin.events.message')}
       confirmLabel={t('admin.events.confirm')}

@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountText, AppText, Button, type ButtonAction, SurfaceCard } from '@/components/shared';
+import {
+  AmountText,
+  AppText,
+  Button,
+  type ButtonAction,
+  InlineNotice,
+  SurfaceCard,
+} from '@/components/shared';
+import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Schema } from '@/lib/api/types';
 
@@ -24,8 +33,10 @@ export default function PayoutCard({
   actions,
   children,
 }: PayoutCardProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const isOwnPayout = useCurrentUser().id === member.id;
   return (
     <SurfaceCard>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -39,7 +50,10 @@ export default function PayoutCard({
         onPress={() => navigation.navigate('AdminMemberDetail', { userId: member.id })}
       />
       {children}
-      {actions.length > 0 && (
+      {actions.length > 0 && isOwnPayout && (
+        <InlineNotice message={t('admin.member.ownAccount')} className="mt-3" />
+      )}
+      {actions.length > 0 && !isOwnPayout && (
         <View className="mt-3 flex-row flex-wrap gap-2">
           {actions.map((action) => (
             <Button key={action.label} {...action} size="small" className="grow" />

@@ -1,5 +1,6 @@
 import { Avatar, ListRow } from '@/components/shared';
 import { useMemberName } from '@/hooks/admin/useMemberName';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { Schema } from '@/lib/api/types';
 import { formatPhoneNumber } from '@/lib/format';
 
@@ -13,12 +14,13 @@ interface MemberRowProps {
 
 export default function MemberRow({ user, storeName, onPress }: MemberRowProps) {
   const name = useMemberName()(user.nickname);
+  const isNarrowScreen = useIsNarrowScreen();
   const contact = user.phone ? formatPhoneNumber(user.phone) : user.email;
   return (
     <ListRow
       title={name}
       subtitle={[contact, storeName].filter(Boolean).join('\n')}
-      leading={<Avatar name={name} photoUrl={user.photoUrl} />}
+      leading={!isNarrowScreen && <Avatar name={name} photoUrl={user.photoUrl} />}
       trailing={<RoleTag user={user} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}

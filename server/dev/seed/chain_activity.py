@@ -1,4 +1,4 @@
-"""A month of counter sales across the chain and a waiting cash-out, for the operator's screens."""
+"""Two months of counter sales across the chain and a waiting cash-out, for the operator's screens."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -25,7 +25,7 @@ from hanjan.services.sales.paying import pay_sale
 NICKNAMES = ("얼죽아", "모닝커피", "소금빵덕후", "디카페인", "샷추가", "말차한잔", "퇴근길라떼", "텀블러족")
 SALE_AMOUNTS = (9_000, 12_500, 14_000, 17_500, 21_000, 28_500)
 TOPUP_AMOUNT = 100_000
-SALE_DAY_COUNT = 30
+SALE_DAY_COUNT = 60
 COUPON_PROBABILITY = 0.12
 OPENING_HOUR, CLOSING_HOUR = 8, 21
 
@@ -47,9 +47,9 @@ def seed_chain_activity() -> None:
         ]
     elapsed_hours = (get_current_time() - get_start_of_day(get_current_date())) / timedelta(hours=1)
     for days_ago in reversed(range(SALE_DAY_COUNT)):
-        hours = sorted(random.uniform(OPENING_HOUR, CLOSING_HOUR) for _ in range(random.randint(4, 9)))
-        # Today's sales are all in the past, whatever the time of day.
-        hour_scale = 1 if days_ago else min(1, elapsed_hours / CLOSING_HOUR)
+        hours = sorted(random.uniform(OPENING_HOUR, CLOSING_HOUR) for _ in range(random.randint(4, 7)))
+        # Today's sales end before now, and so do yesterday's, which the dashboard compares them with.
+        hour_scale = 1 if days_ago > 1 else min(1, elapsed_hours / CLOSING_HOUR)
         for hour in hours:
             with travel_to_past_day(days_ago, hour * hour_scale):
                 has_coupon = random.random() < COUPON_PROBABILITY
