@@ -37,8 +37,8 @@ def get_row(model: type[EntityT], row_id: UUID) -> EntityT:
 
 
 def fetch_page(
-    query: Select[EntityT], page: PageRequest, sort_column: InstrumentedAttribute[Any] | None = None
-) -> Page[EntityT]:
+    query: Select[ItemT], page: PageRequest, sort_column: InstrumentedAttribute[Any] | None = None
+) -> Page[ItemT]:
     """Return one page of `query` in descending order of `sort_column`, or newest first without one."""
     model = query.column_descriptions[0]["entity"]
     sort_key = [model.id] if sort_column is None else [sort_column, model.id]
@@ -46,6 +46,6 @@ def fetch_page(
         cursor_key = select(*sort_key).where(model.id == page.cursor).correlate(None).scalar_subquery()
         query = query.where(model.id < page.cursor if sort_column is None else tuple_(*sort_key) < cursor_key)
     query = query.order_by(*(column.desc() for column in sort_key)).limit(page.limit + 1)
-    rows = db.session.scalars(query).all()
+    rows: Sequence[Any] = db.session.scalars(query).all()
     items = rows[: page.limit]
     return Page(items, next_cursor=items[-1].id if len(rows) > page.limit else None)

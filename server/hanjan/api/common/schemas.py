@@ -5,6 +5,7 @@ from functools import cache
 from typing import Any, ClassVar
 
 from marshmallow import Schema, fields, post_load, validate
+from sqlalchemy import Row
 
 from hanjan.casing import to_camel_case
 from hanjan.services.queries import PageRequest
@@ -33,6 +34,12 @@ class ResponseSchema(CamelCaseSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """marshmallow tries `obj[attr]` first, which raises for each field of a database row."""
+        if isinstance(obj, Row):
+            return getattr(obj, attr)
+        return super().get_attribute(obj, attr, default)
 
 
 class PageQuerySchema(RequestSchema):

@@ -17,9 +17,8 @@ from hanjan.api.support.schemas import (
 )
 from hanjan.extensions import db
 from hanjan.models.accounts import Role, User
-from hanjan.models.orders import Order
 from hanjan.models.rewards import RewardEntry
-from hanjan.services.orders.history import fetch_order_page
+from hanjan.services.orders.history import OrderSummary, fetch_order_page
 from hanjan.services.queries import Page, PageRequest, get_row
 from hanjan.services.rewards.earning import fetch_reward_page
 from hanjan.services.support import corrections, lookup
@@ -57,7 +56,7 @@ def get_member(user_id: UUID) -> lookup.MemberDetail:
 @require_role(Role.OPERATOR)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(HTTPStatus.OK, define_page_schema(SupportOrderSchema))
-def list_member_orders(page: PageRequest, user_id: UUID) -> Page[Order]:
+def list_member_orders(page: PageRequest, user_id: UUID) -> Page[OrderSummary]:
     """List a member's orders, without plates and addresses."""
     return fetch_order_page(get_row(User, user_id).id, page)
 

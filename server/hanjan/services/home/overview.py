@@ -14,10 +14,9 @@ from hanjan.models.gifts import Gift
 from hanjan.models.menu import MenuItem
 from hanjan.models.notices import Notice
 from hanjan.models.notifications import Notification
-from hanjan.models.orders import Order
 from hanjan.services.gifts.queries import list_waiting_gifts
 from hanjan.services.notices.reading import list_featured_notices
-from hanjan.services.orders.history import list_current_orders
+from hanjan.services.orders.history import OrderSummary, list_current_orders
 from hanjan.services.rewards.coupons import match_active_coupons
 
 MAX_RECOMMENDATION_COUNT = 6
@@ -47,8 +46,8 @@ class HomeOverview:
     main_card: Card | None
     coupon_count: int
     unread_notification_count: int
-    open_orders: Sequence[Order]
-    last_order: Order | None
+    open_orders: Sequence[OrderSummary]
+    last_order: OrderSummary | None
     waiting_gifts: Sequence[Gift]
     featured_notices: Sequence[Notice]
     recommendations: Sequence[MenuItem]

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, select, union_all
-from sqlalchemy.orm import load_only
+from sqlalchemy import Row, Select, bindparam, exists, select, union_all
+from sqlalchemy.orm import Bundle
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
@@ -18,11 +19,13 @@ from hanjan.models.stores import Store
 from hanjan.services.orders.queue import QueueEstimate, estimate_placed_order
 from hanjan.services.queries import Page, PageRequest, fetch_page, get_row
 
-# Lists read less than half of an order's columns.
-SUMMARY_QUERY = select(Order).options(
-    load_only(
-        *(Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
-        *(Order.store_id, Order.store_name, Order.items, Order.subtotal, Order.discount),
+# Lists read less than half of an order's columns, as plain rows, which load faster than models.
+OrderSummary = Row[Any]
+SUMMARY_QUERY: Select[Any] = select(
+    Bundle(
+        "summary",
+        *(Order.id, Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
+        *(Order.store_id, Order.store_name, Order.items, (Order.subtotal - Order.discount).label("total")),
         *(Order.mode, Order.plate, Order.delivery_address, Order.lat, Order.lng),
     )
 )
@@ -62,11 +65,11 @@ def get_order_detail(order: Order) -> OrderDetail:
     )
 
 
-def fetch_order_page(user_id: UUID, page: PageRequest) -> Page[Order]:
+def fetch_order_page(user_id: UUID, page: PageRequest) -> Page[OrderSummary]:
     return fetch_page(SUMMARY_QUERY.where(Order.user_id == user_id), page)
 
 
-def list_current_orders(user_id: UUID) -> Sequence[Order]:
+def list_current_orders(user_id: UUID) -> Sequence[OrderSummary]:
     """Return the member's open orders and latest finished one, newest first, in one query."""
     return db.session.scalars(_select_current_orders(), {"user_id": user_id}).all()
 
@@ -78,7 +81,7 @@ def has_ordered_from_store(user_id: UUID, store_id: UUID) -> bool:
 
 
 @cache
-def _select_current_orders() -> Select[Order]:
+def _select_current_orders() -> Select[OrderSummary]:
     order_ids = select(Order.id).where(Order.user_id == bindparam("user_id")).correlate(None)
     last_finished_id = order_ids.where(Order.status.in_(FINISHED_STATUSES)).order_by(Order.id.desc()).limit(1)
     current_ids = union_all(

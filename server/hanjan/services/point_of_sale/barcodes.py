@@ -5,6 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import load_only
 
 from hanjan.errors.point_of_sale import BarcodeInvalidError
 from hanjan.extensions import db
@@ -30,7 +31,7 @@ from hanjan.services.sales.paying import require_card_accepted
 CARD_NUMBER_LENGTH = 16
 MAX_WRONG_GUESS_COUNT = 10
 WRONG_GUESS_WINDOW = timedelta(minutes=10)
-CARD_QUERY = select(Card).where(Card.number == bindparam("number"))
+CARD_QUERY = select(Card).where(Card.number == bindparam("number")).options(load_only(Card.owner_id))
 
 
 @dataclass(frozen=True)
