@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import {
   InlineNotice,
   NumeralText,
   SurfaceCard,
+  Tag,
   type IconName,
 } from '@/components/shared';
 import { formatPhoneNumber } from '@/lib/format';
@@ -16,7 +18,13 @@ import BoardOrderActions, { type BoardOrderActionsProps } from './BoardOrderActi
 import BoardOrderLines from './BoardOrderLines';
 import OrderAge from './OrderAge';
 
-function OrderDetailLine({ icon, text }: { icon: IconName; text: string | null }) {
+interface OrderDetailLineProps {
+  icon: IconName;
+  text: string | null;
+  children?: ReactNode;
+}
+
+function OrderDetailLine({ icon, text, children }: OrderDetailLineProps) {
   if (!text) return null;
   return (
     <View className="flex-row items-center gap-2">
@@ -24,6 +32,7 @@ function OrderDetailLine({ icon, text }: { icon: IconName; text: string | null }
       <AppText variant="buttonSmall" selectable className="flex-1">
         {text}
       </AppText>
+      {children}
     </View>
   );
 }
@@ -38,20 +47,24 @@ export default function BoardOrderCard(props: BoardOrderActionsProps) {
       isSelected={order.status === 'placed' || order.arrivedAt !== null}
       className="gap-2.5 pt-3"
     >
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row items-center gap-2">
         <NumeralText value={order.pickupNo} variant="numeralMd" role="heading" />
-        <OrderModeTag mode={order.mode} />
-        <AppText variant="bodySmall" color="textMuted" numberOfLines={1} className="flex-1">
-          {order.nickname}
-        </AppText>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <OrderModeTag mode={order.mode} className="max-w-full" />
+          <AppText variant="bodySmall" color="textMuted" numberOfLines={1} className="max-w-full">
+            {order.nickname}
+          </AppText>
+        </View>
         <OrderAge order={order} />
       </View>
-      {order.arrivedAt && (
-        <InlineNotice tone="primarySolid" icon="map-pin" message={t('staff.board.arrived')} />
-      )}
+
       {(plate ?? deliveryAddress) && (
         <View className="gap-1.5 rounded-control bg-surface-muted px-3.5 py-2.5">
-          <OrderDetailLine icon="navigation" text={plate} />
+          <OrderDetailLine icon="navigation" text={plate}>
+            {order.arrivedAt && (
+              <Tag tone="primarySolid" icon="map-pin" label={t('staff.board.arrived')} />
+            )}
+          </OrderDetailLine>
           <OrderDetailLine icon="map-pin" text={deliveryAddress} />
           <OrderDetailLine
             icon="phone"

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, MenuImage, NumeralText } from '@/components/shared';
+import { AppText, MenuImage } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { BoardOrder } from '@/lib/api/staff';
 
@@ -20,7 +20,7 @@ export default function BoardOrderLines({ lines }: { lines: BoardOrder['items'] 
               </AppText>
             ) : null}
           </View>
-          <NumeralText value={`× ${line.quantity}`} />
+          <AppText variant="heading3">× {line.quantity}</AppText>
         </View>
       ))}
     </View>

@@ -61,7 +61,7 @@ async function openHistory(page: Page, t: TFunction) {
 async function openSoldOut(page: Page, t: TFunction) {
   await openApp(page, { account: await signInAs('staff') });
   await page.getByRole('tab', { name: t('app.tabs.soldOut') }).click();
-  await page.getByText(t('staff.soldOut.available')).first().waitFor();
+  await page.getByRole('switch').nth(1).waitFor();
 }
 
 captureScreens('staff', [

@@ -16,6 +16,7 @@ function createFormatters(language: FormatLanguage) {
     formatWeekday: (date: DateInput) => format.formatWeekday(date, language),
     formatTime: (date: DateInput) => format.formatTime(date, language),
     formatDateTime: (date: DateInput) => format.formatDateTime(date, language),
+    formatRecentTime: (date: DateInput) => format.formatRecentTime(date, language),
     formatRelativeAge: (date: DateInput, now?: DateInput) =>
       format.formatRelativeAge(date, language, now),
   };

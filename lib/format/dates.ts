@@ -70,6 +70,11 @@ export function countDaysUntil(date: DateInput, now: DateInput = Date.now()): nu
   return (Date.parse(formatIsoDate(date)) - Date.parse(formatIsoDate(now))) / DAY_MS;
 }
 
+/** The time alone for today, and otherwise the date and time. */
+export function formatRecentTime(date: DateInput, language: FormatLanguage): string {
+  return countDaysUntil(date) === 0 ? formatTime(date, language) : formatDateTime(date, language);
+}
+
 // Hermes has no Intl.RelativeTimeFormat.
 const AGE_LABELS = {
   ko: { now: '방금', minutes: '분 전', hours: '시간 전', days: '일 전' },

@@ -23,13 +23,13 @@ import type { BoardOrder } from '@/lib/api/staff';
 const REFUNDABLE_DAY_COUNT = 8;
 
 function ClosedOrderRow({ order, onPress }: { order: BoardOrder; onPress: () => void }) {
-  const { formatDateTime } = useFormatters();
+  const { formatRecentTime } = useFormatters();
   const { getOrderTitle } = useLineText();
   return (
     <ListRow
       leading={<NumeralText value={order.pickupNo} variant="numeralSm" className="min-w-9" />}
       title={getOrderTitle(order.items)}
-      subtitle={`${formatDateTime(order.closedAt ?? order.createdAt)} · ${order.nickname}`}
+      subtitle={`${formatRecentTime(order.closedAt ?? order.createdAt)} · ${order.nickname}`}
       trailing={
         <View className="items-end gap-1">
           <AmountText amount={order.total} color={order.refundedAt ? 'textMuted' : 'text'} />
