@@ -1,20 +1,28 @@
+const path = require('node:path');
+
+const en = require('./locales/en.json');
+const ko = require('./locales/ko.json');
 const { version } = require('./package.json');
-const { ios: usageTexts } = require('./locales/ko.json');
 
 const APPLICATION_ID = 'kr.hanjan.app';
 const apiUrl = (process.env.HANJAN_API_URL ?? 'https://api.hanjan.example').replace(/\/+$/, '');
 // Gift links (/g/<claimCode>) are served at the server's public address.
 const linkHost = new URL(process.env.HANJAN_PUBLIC_URL ?? apiUrl).hostname;
 
-module.exports = {
+/** Expo reads paths relative to the project root, which is dev/ for the dev entry. */
+function getImagePath(projectRoot, fileName) {
+  return path.relative(projectRoot, path.join(__dirname, 'assets/brand', fileName));
+}
+
+module.exports = ({ projectRoot }) => ({
   name: 'Hanjan',
   slug: 'hanjan',
   scheme: 'hanjan',
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: `${__dirname}/assets/brand/icon.png`,
-  locales: { ko: `${__dirname}/locales/ko.json`, en: `${__dirname}/locales/en.json` },
+  icon: getImagePath(projectRoot, 'icon.png'),
+  locales: { ko, en },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: [`applinks:${linkHost}`],
@@ -25,7 +33,7 @@ module.exports = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: `${__dirname}/assets/brand/adaptive-icon.png`,
+      foregroundImage: getImagePath(projectRoot, 'adaptive-icon.png'),
       backgroundColor: '#C4400F',
     },
     intentFilters: [
@@ -50,26 +58,26 @@ module.exports = {
     [
       'expo-camera',
       {
-        cameraPermission: usageTexts.NSCameraUsageDescription,
+        cameraPermission: ko.ios.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
-    ['expo-contacts', { contactsPermission: usageTexts.NSContactsUsageDescription }],
+    ['expo-contacts', { contactsPermission: ko.ios.NSContactsUsageDescription }],
     [
       'expo-image-picker',
       {
-        cameraPermission: usageTexts.NSCameraUsageDescription,
-        photosPermission: usageTexts.NSPhotoLibraryUsageDescription,
+        cameraPermission: ko.ios.NSCameraUsageDescription,
+        photosPermission: ko.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
-    ['expo-local-authentication', { faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
+    ['expo-local-authentication', { faceIDPermission: ko.ios.NSFaceIDUsageDescription }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: usageTexts.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: ko.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -77,13 +85,13 @@ module.exports = {
     ],
     [
       'expo-notifications',
-      { icon: `${__dirname}/assets/brand/notification-icon.png`, color: '#C4400F' },
+      { icon: getImagePath(projectRoot, 'notification-icon.png'), color: '#C4400F' },
     ],
-    ['expo-secure-store', { faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
+    ['expo-secure-store', { faceIDPermission: ko.ios.NSFaceIDUsageDescription }],
     [
       'expo-splash-screen',
       {
-        image: `${__dirname}/assets/brand/splash.png`,
+        image: getImagePath(projectRoot, 'splash.png'),
         imageWidth: 160,
         backgroundColor: '#FAF6F1',
         dark: { backgroundColor: '#15110E' },
@@ -92,4 +100,4 @@ module.exports = {
   ],
   experiments: { reactCompiler: true },
   extra: { apiUrl, mapboxToken: process.env.HANJAN_MAPBOX_TOKEN ?? '' },
-};
+});

@@ -1,10 +1,12 @@
-const appConfig = require('../app.config');
+const createAppConfig = require('../app.config');
 
-const APPLICATION_ID = `${appConfig.android.package}.dev`;
-
-module.exports = {
-  ...appConfig,
-  ios: { ...appConfig.ios, bundleIdentifier: APPLICATION_ID },
-  android: { ...appConfig.android, package: APPLICATION_ID },
-  extra: { ...appConfig.extra, apiPort: process.env.HANJAN_API_PORT ?? '8000' },
+module.exports = (context) => {
+  const appConfig = createAppConfig(context);
+  const applicationId = `${appConfig.android.package}.dev`;
+  return {
+    ...appConfig,
+    ios: { ...appConfig.ios, bundleIdentifier: applicationId },
+    android: { ...appConfig.android, package: applicationId },
+    extra: { ...appConfig.extra, apiPort: process.env.EXPO_PUBLIC_API_PORT ?? '8000' },
+  };
 };

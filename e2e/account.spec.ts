@@ -125,13 +125,14 @@ test('a member with a balance deletes the account without losing it', async ({ p
   await page.getByRole('button', { name: '회원 탈퇴' }).click();
   await page.getByRole('button', { name: /^은행/ }).click();
   await page.getByRole('radio', { name: /신한/ }).click();
-  await page.getByRole('textbox', { name: '계좌번호' }).fill(accountNumber);
+  await page.getByRole('textbox', { name: '계좌 번호' }).fill(accountNumber);
   await page.getByRole('textbox', { name: '예금주' }).fill('새회원');
   await page.getByRole('button', { name: '잔액 환불받고 탈퇴하기' }).click();
   await page.getByRole('dialog').getByRole('button', { name: '탈퇴하기' }).click();
 
   await expect(page.getByText('탈퇴 신청을 받았어요')).toBeVisible();
   const operator = await signInAs('operator');
-  const { items: cashOuts } = await operator.request('GET /admin/cash-outs');
+  const { items } = await operator.request('GET /admin/cash-outs');
+  const cashOuts = items.map(({ cashOut }) => cashOut);
   expect(cashOuts).toContainEqual(expect.objectContaining({ amount: 23_000, accountNumber }));
 });

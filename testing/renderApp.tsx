@@ -23,6 +23,7 @@ export interface RenderAppOptions {
   responses?: FakeResponses;
   services?: ServiceOverrides;
   preferences?: Partial<Preferences>;
+  config?: Partial<AppConfig>;
   isOffline?: boolean;
 }
 
@@ -34,6 +35,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 /** Renders the whole app, in Korean, on a fake phone and a fake API. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { user = buildUser() } = options;
+  const config = { ...TEST_CONFIG, ...options.config };
   const device = createFakeDevice(options.services);
   const api = createFakeApi({ ...(user && { 'GET /me': user }), ...options.responses });
   axios.defaults.adapter = api.adapter;
@@ -49,7 +51,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   async function startApp(routes = options.routes) {
     const state: InitialState | undefined = routes && { routes };
-    render(<App config={TEST_CONFIG} services={device.services} initialNavigationState={state} />);
+    render(<App config={config} services={device.services} initialNavigationState={state} />);
     await advanceTime(0);
     await advanceTime(0);
   }

@@ -2,14 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import PhotoSheet from '@/components/app/PhotoSheet';
 import { Avatar, Icon, ScalePressable } from '@/components/shared';
+import { useSavePhoto } from '@/hooks/account/useProfile';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
+import { showToast } from '@/stores/toastStore';
 
-import ProfilePhotoSheet from './ProfilePhotoSheet';
+const PHOTO_WIDTH = 512;
 
 export default function ProfilePhotoButton({ size }: { size: number }) {
   const { t } = useTranslation();
   const { nickname, photoUrl } = useCurrentUser();
+  const saving = useSavePhoto();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -20,7 +24,16 @@ export default function ProfilePhotoButton({ size }: { size: number }) {
           <Icon name="camera" size={12} color="onInverse" />
         </View>
       </ScalePressable>
-      <ProfilePhotoSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <PhotoSheet
+        isOpen={isSheetOpen}
+        title={t('account.photo.title')}
+        maxWidth={PHOTO_WIDTH}
+        hasPhoto={photoUrl !== null}
+        savePhoto={(photo) =>
+          saving.mutateAsync(photo).then(() => showToast(t('account.photo.saved')))
+        }
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -6,18 +6,24 @@ import { AppText, Artwork, Wordmark } from '@/components/shared';
 
 /** Below this window height, the drawing's drinks would reach the wordmark. */
 const MIN_HEIGHT_FOR_DRINKS = 760;
+/** The height of the drawing's sun and drinks, as a share of its width. */
+const DRINKS_HEIGHT_RATIO = 0.82;
 
 export default function SignInHero() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const hasRoomForDrinks = useWindowDimensions().height >= MIN_HEIGHT_FOR_DRINKS;
+  const { width, height } = useWindowDimensions();
+  const hasRoomForDrinks = height >= MIN_HEIGHT_FOR_DRINKS;
 
   return (
     <View className="grow overflow-hidden bg-primary">
       <Artwork name="signInBackground" contentPosition={hasRoomForDrinks ? 'bottom' : 'top'} />
       <View
-        className={`grow items-center justify-center gap-1 ${hasRoomForDrinks ? 'pb-[290px]' : 'pb-12'}`}
-        style={{ paddingTop: top + 20 }}
+        className="grow items-center justify-center gap-1"
+        style={{
+          paddingTop: top + 12,
+          paddingBottom: hasRoomForDrinks ? width * DRINKS_HEIGHT_RATIO : '22%',
+        }}
       >
         <Wordmark fontSize={36} isWhite />
         <AppText variant="button" color="white">

@@ -24,11 +24,15 @@ function serializeStore(state: object): string {
   return JSON.stringify({ state, version: 0 });
 }
 
+/** Against a running Metro, an edit would otherwise reload the page in the middle of a test. */
+export async function blockHotReload(page: Page): Promise<void> {
+  await page.routeWebSocket(/\/(hot|message)(\?|$)/, () => {});
+}
+
 /** Opens the dev entry without its panel. `page.reload()` then acts as a cold start. */
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
   const { account, routes, link, preferences, settings } = options;
-  // Against a running Metro, an edit would otherwise reload the page in the middle of a test.
-  await page.routeWebSocket(/\/(hot|message)(\?|$)/, () => {});
+  await blockHotReload(page);
 
   const session = account && {
     accessToken: account.accessToken,

@@ -5,6 +5,7 @@ import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { CURRENT_USER_QUERY_KEY } from '@/hooks/app/useSessionSync';
 import { invalidateTopics } from '@/lib/api/queryClient';
 import type { User } from '@/lib/api/types';
+import type { PickedFile } from '@/lib/device/types';
 
 /** A mutation that changes the user. Its result shows at once, without waiting for a refetch. */
 function useUserMutation<Variables>(mutationFn: (variables: Variables) => Promise<Partial<User>>) {
@@ -26,13 +27,12 @@ export function useChangeIdentifier() {
   return useUserMutation(useApi().account.changeIdentifier);
 }
 
-export function useUploadPhoto() {
-  return useUserMutation(useApi().account.uploadPhoto);
-}
-
-export function useDeletePhoto() {
-  const api = useApi();
-  return useUserMutation<void>(() => api.account.deletePhoto().then(() => ({ photoUrl: null })));
+/** Uploads a photo, or removes the current one when given null. */
+export function useSavePhoto() {
+  const { account } = useApi();
+  return useUserMutation((photo: PickedFile | null) =>
+    photo ? account.uploadPhoto(photo) : account.deletePhoto().then(() => ({ photoUrl: null })),
+  );
 }
 
 /** Refetches all that My page shows. */
