@@ -42,7 +42,7 @@ describe('the order board', () => {
       }),
     ]);
     expect(screen.getByTestId('board-order-1')).toHaveTextContent(
-      /152가3018.*고객 도착.*빨대 빼 주세요/,
+      /152가3018.*고객이 도착했어요.*빨대 빼 주세요/,
     );
   });
 
