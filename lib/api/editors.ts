@@ -62,7 +62,7 @@ function createMenuItemApi(http: HttpClient) {
   };
 }
 
-function createTemplateApi(http: HttpClient) {
+function createCouponTemplateApi(http: HttpClient) {
   const createPath = (id: string) => ({ path: { template_id: id } });
   return {
     searchTemplates: (filter: RecordFilter, cursor?: string) =>
@@ -109,7 +109,7 @@ export function createEditorsApi(http: HttpClient) {
   return {
     ...createStoreApi(http),
     ...createMenuItemApi(http),
-    ...createTemplateApi(http),
+    ...createCouponTemplateApi(http),
     ...createNoticeApi(http),
     ...createBenefitApi(http),
   };

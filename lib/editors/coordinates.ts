@@ -1,7 +1,11 @@
+import { NEIGHBOURHOOD_ZOOM } from '@/lib/catalog/storeLists';
 import type { Coordinates } from '@/lib/device/types';
 
 /** Korea's bounds, which also catch a latitude and a longitude that were swapped. */
 export const COORDINATE_RANGES = { lat: { min: 33, max: 39 }, lng: { min: 124, max: 132 } };
+
+/** What 100 points of the map cover at zoom 0, at Korea's latitude. Each level halves it. */
+const ZOOM_0_RADIUS_M = 6_250_000;
 
 export type CoordinateAxis = keyof Coordinates;
 export type CoordinateTexts = Record<CoordinateAxis, string>;
@@ -29,4 +33,9 @@ export function parsePastedPoint(text: string): Coordinates | null {
 /** Six decimals are about 10 cm. */
 export function formatCoordinate(degrees: number): string {
   return String(Number(degrees.toFixed(6)));
+}
+
+/** The closest zoom at which a circle of `radiusM` fits the store form's map. */
+export function getZoomForRadius(radiusM: number): number {
+  return Math.min(NEIGHBOURHOOD_ZOOM, Math.floor(Math.log2(ZOOM_0_RADIUS_M / radiusM)));
 }

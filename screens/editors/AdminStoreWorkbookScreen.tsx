@@ -50,7 +50,7 @@ export default function AdminStoreWorkbookScreen({
       <ErrorNotice error={workbook.error} />
       <Button
         label={t(preview ? 'editors.workbook.pickAnother' : 'editors.workbook.pick')}
-        icon="upload"
+        icon="file-plus"
         variant={changeCount > 0 ? 'soft' : 'primary'}
         isDisabled={workbook.isImporting}
         onPress={workbook.pickWorkbook}

@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import {
   COORDINATE_RANGES,
   type CoordinateAxis,
   formatCoordinate,
+  getZoomForRadius,
   parseCoordinate,
   parsePastedPoint,
   parsePoint,
@@ -21,8 +23,6 @@ import FieldRow from '../FieldRow';
 import type { EditorForm } from '../useEditorForm';
 
 const AXES = ['lat', 'lng'] as const;
-/** Close enough to place the pin, and wide enough to show part of a delivery area. */
-const PIN_ZOOM = 13;
 
 interface CoordinateInputProps {
   axis: CoordinateAxis;
@@ -43,17 +43,28 @@ function CoordinateInput({ axis, onChangeText }: CoordinateInputProps) {
   );
 }
 
+/** Zooms to the delivery area at the start, and again whenever `radiusM` changes. */
+function usePinViewport(point: Coordinates | null, radiusM: number) {
+  const zoom = getZoomForRadius(radiusM);
+  const { viewport, setViewport } = useMapViewport(point && { center: point, zoom });
+  const [appliedZoom, setAppliedZoom] = useState(zoom);
+  if (point && zoom !== appliedZoom) {
+    setAppliedZoom(zoom);
+    setViewport({ center: point, zoom });
+  }
+  return { viewport, centerMap: (center: Coordinates) => setViewport({ center, zoom }) };
+}
+
 /** The pin and the typed coordinates, each of which updates the other. */
 export default function LocationFields({ form }: { form: EditorForm<StoreValues> }) {
   const { t } = useTranslation();
   const lat = useStore(form.store, ({ values }) => values.lat);
   const lng = useStore(form.store, ({ values }) => values.lng);
-  const radiusM = useStore(
-    form.store,
-    ({ values }) => values.hasDelivery && values.deliveryRadiusM,
+  const radiusM = useStore(form.store, ({ values }) =>
+    values.hasDelivery ? (values.deliveryRadiusM ?? 0) : 0,
   );
   const point = parsePoint({ lat, lng });
-  const { viewport, setViewport } = useMapViewport(point && { center: point, zoom: PIN_ZOOM });
+  const { viewport, centerMap } = usePinViewport(point, radiusM);
 
   function placePin(newPoint: Coordinates) {
     for (const axis of AXES) form.setFieldValue(axis, formatCoordinate(newPoint[axis]));
@@ -61,7 +72,7 @@ export default function LocationFields({ form }: { form: EditorForm<StoreValues>
 
   function placeAndCenterPin(newPoint: Coordinates) {
     placePin(newPoint);
-    setViewport({ center: newPoint, zoom: PIN_ZOOM });
+    centerMap(newPoint);
   }
 
   function changeCoordinate(axis: CoordinateAxis, text: string) {
@@ -69,7 +80,7 @@ export default function LocationFields({ form }: { form: EditorForm<StoreValues>
     if (pastedPoint) return placeAndCenterPin(pastedPoint);
     form.setFieldValue(axis, text);
     const typedPoint = parsePoint({ lat, lng, [axis]: text });
-    if (typedPoint) setViewport({ center: typedPoint, zoom: PIN_ZOOM });
+    if (typedPoint) centerMap(typedPoint);
   }
 
   function validateCoordinate(axis: CoordinateAxis, text: string) {

@@ -9,7 +9,6 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { createStoreRequest, createStoreValues, type StoreValues } from '@/lib/editors/storeValues';
 
 import { EditorTextField } from '../editorFields';
-import FieldRow from '../FieldRow';
 import RecordForm from '../RecordForm';
 import { type EditorForm, useEditorForm } from '../useEditorForm';
 import HoursField from './HoursField';
@@ -26,22 +25,22 @@ function ContactFields({ form }: { form: EditorForm<StoreValues> }) {
         label={t('editors.stores.name')}
         characterLimit={40}
       />
-      <FieldRow>
-        <EditorTextField
-          form={form}
-          name="region"
-          label={t('admin.audit.fields.region')}
-          placeholder={t('editors.stores.regionExample')}
-          characterLimit={20}
-        />
-        <EditorTextField
-          form={form}
-          name="phone"
-          label={t('admin.audit.fields.phone')}
-          inputMode="tel"
-          characterLimit={20}
-        />
-      </FieldRow>
+
+      <EditorTextField
+        form={form}
+        name="region"
+        label={t('admin.audit.fields.region')}
+        placeholder={t('editors.stores.regionExample')}
+        characterLimit={20}
+      />
+      <EditorTextField
+        form={form}
+        name="phone"
+        label={t('admin.audit.fields.phone')}
+        inputMode="tel"
+        characterLimit={20}
+      />
+
       <EditorTextField
         form={form}
         name="address"

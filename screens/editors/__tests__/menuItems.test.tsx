@@ -175,7 +175,7 @@ describe('the option editor', () => {
 
   test('makes a group depend on an earlier choice', async () => {
     const { saveItem } = await renderForm({ options: DRINK_OPTIONS });
-    await pressControl(/^샷 추가 샷/);
+    await pressControl('샷 추가');
     await pressControl('표시 조건, 항상 표시');
     await pressControl(/라지일 때만/, 'radio');
     await pressControl('적용하기');
@@ -198,7 +198,7 @@ describe('the option editor', () => {
 
   test('refuses to save a group whose condition was deleted', async () => {
     const { saveItem } = await renderForm({ options: DRINK_OPTIONS });
-    await pressControl(/^온도 HOT/);
+    await pressControl('온도');
     await pressControl('삭제하기');
     await pressControl('삭제하기');
     expect(await saveItem()).toBeUndefined();
