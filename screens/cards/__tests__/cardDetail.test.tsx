@@ -44,7 +44,7 @@ function renderCard(card: CardDetail = buildCardDetail(), responses: FakeRespons
 }
 
 describe('actions', () => {
-  test('an unavailable action says why', async () => {
+  test('an unavailable action shows its reason', async () => {
     await renderCard();
 
     await pressControl('선물');
@@ -149,7 +149,7 @@ describe('history', () => {
     expect(await screen.findByText('충전을 취소했어요.')).toBeOnTheScreen();
   });
 
-  test('the receipt of a used top-up says why it cannot be cancelled', async () => {
+  test('the receipt of a used top-up shows why it cannot be cancelled', async () => {
     await renderCard(undefined, {
       [RECEIPT_ROUTE]: {
         ...TOPUP_RECEIPT,
@@ -227,7 +227,7 @@ describe('cash-out', () => {
     return app;
   }
 
-  test('the meter says how much more must be spent', async () => {
+  test('the meter shows how much more must be spent', async () => {
     await openCashOut();
 
     expect(await screen.findByText('12,400원 더 쓰면 신청할 수 있어요')).toBeOnTheScreen();

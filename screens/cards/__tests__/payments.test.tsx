@@ -181,7 +181,7 @@ describe('buy a mobile card', () => {
 });
 
 describe('payment methods', () => {
-  test("closing the gateway's page adds nothing and says so", async () => {
+  test("closing the gateway's page adds nothing and shows a message", async () => {
     await renderPaymentScreen(
       { name: 'PaymentMethods' },
       {

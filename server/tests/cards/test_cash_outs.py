@@ -51,7 +51,7 @@ def test_percentage_is_configurable(app, config, monkeypatch, get_progress, card
     assert get_progress(card)["maxBalance"] == 6_000
 
 
-def test_progress_says_how_much_more_must_be_spent(get_progress, pay_in_store, card):
+def test_progress_reports_the_remaining_spend(get_progress, pay_in_store, card):
     pay_in_store(card, 2_000)
 
     assert get_progress(card) == {"baseBalance": 12_000, "maxBalance": 4_800, "remainingSpend": 5_200}

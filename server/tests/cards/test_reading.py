@@ -51,7 +51,7 @@ def test_list_takes_a_constant_number_of_queries(member_client, member, payment_
         ({"balance": 10_000, "status": CardStatus.FROZEN}, "CARD_FROZEN"),
     ],
 )
-def test_detail_says_why_a_card_cannot_be_gifted(member_client, member, card_values, expected_code):
+def test_detail_reports_the_gift_refusal_code(member_client, member, card_values, expected_code):
     detail = member_client.get(f"/cards/{CardFactory(owner=member, **card_values).id}").json
 
     assert (detail["refusals"]["gift"], detail["isGiftable"]) == (expected_code, expected_code is None)

@@ -88,7 +88,7 @@ def test_receipt_of_an_unused_topup_offers_cancellation(member_client, topup_pat
     assert (receipt["isCancellable"], receipt["payment"]["methodLast4"]) == (True, "4821")
 
 
-def test_receipt_of_a_cancelled_topup_says_so(cancel_topup, member_client, topup_path):
+def test_receipt_of_a_cancelled_topup_reports_the_cancellation(cancel_topup, member_client, topup_path):
     cancel_topup()
 
     receipt = member_client.get(topup_path).json
