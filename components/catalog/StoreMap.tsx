@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppRuntime } from '@/hooks/app/useAppRuntime';
 import { useColorSchemeName } from '@/hooks/shared/useColorTokens';
 import type { Store } from '@/lib/catalog/types';
-import type { MapCircle, MapMarker, MapViewport } from '@/lib/device/map/types';
+import type { MapCircle, MapViewMarker, MapViewport } from '@/lib/device/map/types';
 import type { Coordinates } from '@/lib/device/types';
 
 import MapAttribution from './MapAttribution';
@@ -32,8 +32,8 @@ interface StoreMapProps {
 function createMarker(
   id: string,
   point: Coordinates | null | undefined,
-  content: Pick<MapMarker, 'anchor' | 'element'>,
-): MapMarker[] {
+  content: Pick<MapViewMarker, 'anchor' | 'element'>,
+): MapViewMarker[] {
   return point ? [{ id, lat: point.lat, lng: point.lng, ...content }] : [];
 }
 

@@ -23,7 +23,7 @@ export interface MapCircle extends Coordinates {
 }
 
 /** One of a few views that are placed on the map, above its pins. */
-export interface MapMarker extends Coordinates {
+export interface MapViewMarker extends Coordinates {
   id: string;
   anchor: 'center' | 'bottom';
   element: ReactElement;
@@ -34,7 +34,7 @@ export interface MapViewProps {
   viewport: MapViewport;
   pins: MapPin[];
   circles: MapCircle[];
-  markers: MapMarker[];
+  markers: MapViewMarker[];
   colorScheme: ColorSchemeName;
   /** Empty for a map with no tiles, which still shows pins, circles and markers. */
   mapboxToken: string;

@@ -67,12 +67,12 @@ def read_values(*sheets):
     return [row.values for row in sheet.rows]
 
 
-def upload(client, path, content):
+def upload_workbook(client, path, content):
     return client.post(path, data={"file": (io.BytesIO(content), "매장.xlsx")})
 
 
 def upload_rows(client, path, *rows):
-    return upload(client, path, create_workbook([HEADERS, *rows]))
+    return upload_workbook(client, path, create_workbook([HEADERS, *rows]))
 
 
 def list_error_codes(response):
@@ -158,7 +158,7 @@ def test_preview_names_the_fields_that_would_change(operator_client):
 def test_preview_names_the_columns_that_it_ignores(operator_client):
     content = create_workbook([[*HEADERS, "비고"], [*MANGWON, "리모델링 예정"]])
 
-    assert upload(operator_client, PREVIEW_PATH, content).json["ignoredColumns"] == ["비고"]
+    assert upload_workbook(operator_client, PREVIEW_PATH, content).json["ignoredColumns"] == ["비고"]
 
 
 @pytest.mark.parametrize(
@@ -219,13 +219,13 @@ def test_renaming_to_the_name_of_another_store_is_an_error(operator_client, stor
     StoreFactory(name="망원점")
     content = create_workbook([[*HEADERS, "매장 ID"], [*MANGWON, str(store.id)]])
 
-    assert list_error_codes(upload(operator_client, PREVIEW_PATH, content)) == ["NAME_IN_USE"]
+    assert list_error_codes(upload_workbook(operator_client, PREVIEW_PATH, content)) == ["NAME_IN_USE"]
 
 
 def test_id_of_no_store_is_an_error(operator_client):
     content = create_workbook([[*HEADERS, "매장 ID"], [*MANGWON, "0" * 32]])
 
-    assert list_error_codes(upload(operator_client, PREVIEW_PATH, content)) == ["UNKNOWN_ID"]
+    assert list_error_codes(upload_workbook(operator_client, PREVIEW_PATH, content)) == ["UNKNOWN_ID"]
 
 
 @pytest.mark.parametrize("language", ["ko", "en"])
@@ -234,37 +234,37 @@ def test_export_imports_without_a_change(operator_client, store, language):
     StoreFactory(name="=1+1", hours=hours, open=False, has_drive_thru=False, card_excluded=True)
     content = operator_client.get(f"/admin/stores/export?language={language}").data
 
-    assert upload(operator_client, IMPORT_PATH, content).json["unchangedCount"] == 2
+    assert upload_workbook(operator_client, IMPORT_PATH, content).json["unchangedCount"] == 2
 
 
 def test_store_is_renamed_by_editing_the_export(operator_client, store):
     workbook = load_workbook(io.BytesIO(operator_client.get("/admin/stores/export").data))
     workbook.active["A2"] = "새 이름점"
 
-    upload(operator_client, IMPORT_PATH, save_workbook(workbook))
+    upload_workbook(operator_client, IMPORT_PATH, save_workbook(workbook))
 
     assert [store.name for store in list_rows(Store)] == ["새 이름점"]
 
 
 def test_missing_column_is_named(operator_client):
-    response = upload(operator_client, PREVIEW_PATH, create_workbook([HEADERS[1:], MANGWON[1:]]))
+    response = upload_workbook(operator_client, PREVIEW_PATH, create_workbook([HEADERS[1:], MANGWON[1:]]))
 
     assert response.json["details"] == {"columns": "매장명 / Name"}
 
 
 def test_repeated_column_is_refused(operator_client):
-    response = upload(operator_client, PREVIEW_PATH, create_workbook([[*HEADERS, "Name"]]))
+    response = upload_workbook(operator_client, PREVIEW_PATH, create_workbook([[*HEADERS, "Name"]]))
 
     assert response.json["code"] == "WORKBOOK_COLUMN_REPEATED"
 
 
 @pytest.mark.parametrize("content", [b"", "매장명,지역".encode(), create_workbook([HEADERS])[:-40]], ids=len)
 def test_file_that_is_no_workbook_is_refused(operator_client, content):
-    assert upload(operator_client, PREVIEW_PATH, content).json["code"] == "WORKBOOK_UNREADABLE"
+    assert upload_workbook(operator_client, PREVIEW_PATH, content).json["code"] == "WORKBOOK_UNREADABLE"
 
 
 def test_file_over_the_size_limit_is_refused(operator_client):
-    assert upload(operator_client, PREVIEW_PATH, bytes(2 * MAX_FILE_BYTES)).status_code == 413
+    assert upload_workbook(operator_client, PREVIEW_PATH, bytes(2 * MAX_FILE_BYTES)).status_code == 413
 
 
 def test_small_file_that_expands_past_the_limit_is_refused(operator_client):
@@ -272,7 +272,10 @@ def test_small_file_that_expands_past_the_limit_is_refused(operator_client):
     with zipfile.ZipFile(content, "a", zipfile.ZIP_DEFLATED) as archive:
         archive.writestr("xl/padding.xml", bytes(MAX_UNCOMPRESSED_BYTES))
 
-    assert upload(operator_client, PREVIEW_PATH, content.getvalue()).json["code"] == "WORKBOOK_TOO_LARGE"
+    assert (
+        upload_workbook(operator_client, PREVIEW_PATH, content.getvalue()).json["code"]
+        == "WORKBOOK_TOO_LARGE"
+    )
 
 
 def test_sheet_with_too_many_rows_is_refused(operator_client):

@@ -1,0 +1,230 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { StackRoute } from '@/testing/routes';
+
+import { createMember } from '../support/accounts';
+import { changeSettings, openApp, type OpenAppOptions } from '../support/app';
+import { findMenuItemId, findStoreId, STAFF_STORE_NAME } from '../support/catalog';
+import { captureScreens } from '../support/screenshots';
+
+const ORDER_TAB: StackRoute = { name: 'MemberTabs', params: { screen: 'Order' } };
+const LOCATION_DENIED = { settings: { location: 'denied' } } as const;
+
+async function openRoute(page: Page, route?: StackRoute, options: OpenAppOptions = {}) {
+  const account = options.account ?? (await createMember());
+  await openApp(page, { ...options, account, routes: route ? [ORDER_TAB, route] : [ORDER_TAB] });
+}
+
+async function openMode(page: Page, label: string, options?: OpenAppOptions) {
+  await openRoute(page, undefined, options);
+  await page.getByRole('radio', { name: label, exact: true }).click();
+}
+
+async function openMenu(page: Page, t: TFunction, storeName = STAFF_STORE_NAME) {
+  await openRoute(page);
+  await page.getByRole('radio', { name: storeName }).click();
+  await page.getByRole('button', { name: t('catalog.setup.confirm', { name: storeName }) }).click();
+}
+
+async function openItem(page: Page, name: string) {
+  const account = await createMember();
+  const menuItemId = await findMenuItemId(account, name);
+  await openRoute(page, { name: 'ItemOptions', params: { menuItemId } }, { account });
+}
+
+async function openStore(page: Page, name: string) {
+  const account = await createMember();
+  const storeId = await findStoreId(account, name);
+  await openRoute(page, { name: 'StoreDetail', params: { storeId } }, { account });
+}
+
+async function openDelivery(page: Page, t: TFunction, address: string, lat: number, lng: number) {
+  const account = await createMember();
+  await account.request('POST /saved-addresses', { body: { address, lat, lng } });
+  await openMode(page, t('orders.mode.delivery'), { account });
+  await page.getByText(address).waitFor();
+}
+
+const waitForText = (page: Page, text: string) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
+
+captureScreens('catalog', [
+  {
+    name: 'order-pickup',
+    async show(page) {
+      await openRoute(page);
+      await waitForText(page, STAFF_STORE_NAME);
+    },
+  },
+  {
+    name: 'menu',
+    async show(page, t) {
+      await openMenu(page, t);
+      await page
+        .getByRole('button', { name: /(바로 추가|Quick add)/ })
+        .first()
+        .click();
+      await page.getByRole('status').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'item-options',
+    async show(page) {
+      await openItem(page, '카페 라떼');
+      await page.getByRole('tab', { name: /^ice/i }).click();
+      await page.getByRole('radio', { name: /라지|Large/ }).click();
+    },
+  },
+  {
+    name: 'order-drive',
+    async show(page, t) {
+      const account = await createMember();
+      await account.request('POST /saved-plates', { body: { plate: '152가 3018' } });
+      await openMode(page, t('orders.mode.drive'), { account });
+    },
+  },
+  {
+    name: 'stores-list',
+    async show(page, t) {
+      await openRoute(page, { name: 'Stores' });
+      await waitForText(page, t('catalog.finder.byDistance'));
+    },
+  },
+  {
+    name: 'stores-map',
+    async show(page, t) {
+      await openRoute(page, { name: 'Stores', params: { view: 'map' } });
+      await waitForText(page, t('catalog.store.orderHere'));
+    },
+  },
+  {
+    name: 'store-detail',
+    async show(page, t) {
+      await openStore(page, '뚝섬 DT점');
+      await waitForText(page, t('catalog.hours.title'));
+    },
+  },
+  {
+    name: 'delivery-address',
+    async show(page, t) {
+      await openRoute(page, { name: 'DeliveryAddress' });
+      await page
+        .getByRole('textbox', { name: t('catalog.address.label') })
+        .fill('서울 성동구 성수이로 88, 502호');
+    },
+  },
+  {
+    name: 'order-delivery',
+    show: (page, t) => openDelivery(page, t, '서울 성동구 성수이로 88, 502호', 37.5425, 127.0566),
+  },
+  {
+    name: 'stores-location-denied',
+    async show(page, t) {
+      await openRoute(page, { name: 'Stores' }, LOCATION_DENIED);
+      await waitForText(page, t('catalog.location.byRegion'));
+    },
+  },
+  {
+    name: 'order-no-delivery-store',
+    isState: true,
+    show: (page, t) => openDelivery(page, t, '강원 인제군 북면 백담로 746', 38.165, 128.374),
+  },
+  {
+    name: 'order-no-address',
+    isState: true,
+    show: (page, t) => openMode(page, t('orders.mode.delivery')),
+  },
+  {
+    name: 'order-saved-addresses',
+    isState: true,
+    async show(page, t) {
+      await openDelivery(page, t, '서울 성동구 성수이로 88, 502호', 37.5425, 127.0566);
+      await page.getByText('성수이로 88').click();
+    },
+  },
+  {
+    name: 'order-location-denied',
+    isState: true,
+    async show(page, t) {
+      await openRoute(page, undefined, LOCATION_DENIED);
+      await waitForText(page, t('catalog.location.findByName'));
+    },
+  },
+  {
+    name: 'order-store-picker',
+    isState: true,
+    async show(page, t) {
+      await openRoute(page);
+      await page.getByRole('button', { name: t('catalog.setup.findOther') }).click();
+      await page.getByRole('searchbox').fill('ㅂㅅ');
+    },
+  },
+  {
+    name: 'order-offline',
+    isState: true,
+    async show(page, t) {
+      await openRoute(page);
+      await waitForText(page, STAFF_STORE_NAME);
+      await changeSettings(page, { connection: 'offline' });
+      await waitForText(page, t('common.offline.title'));
+    },
+  },
+  {
+    name: 'menu-loading',
+    isState: true,
+    async show(page, t) {
+      await page.route('**/menu?*', () => {});
+      await openMenu(page, t);
+    },
+  },
+  {
+    name: 'menu-sold-out-in-cart',
+    isState: true,
+    async show(page, t) {
+      await openMenu(page, t, '성수 연무장점');
+      await page.getByRole('radio', { name: '베이커리' }).click();
+      await page.getByRole('button', { name: '버터 프레첼 바로 추가' }).click();
+      await page.getByRole('button', { name: t('catalog.store.change') }).click();
+      await page.getByRole('radio', { name: STAFF_STORE_NAME }).click();
+      await page.getByRole('button', { name: `${STAFF_STORE_NAME}에서 주문하기` }).click();
+      await page.getByRole('status').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'menu-no-match',
+    isState: true,
+    async show(page, t) {
+      await openMenu(page, t);
+      await page.getByRole('button', { name: t('catalog.menu.search') }).click();
+      await page.getByRole('searchbox').fill('팥빙수');
+    },
+  },
+  {
+    name: 'item-facts',
+    isState: true,
+    async show(page, t) {
+      await openItem(page, '약과 쿠키');
+      await waitForText(page, t('catalog.item.facts'));
+    },
+  },
+  {
+    name: 'stores-map-country',
+    isState: true,
+    async show(page) {
+      await openRoute(page, { name: 'Stores', params: { view: 'map' } }, LOCATION_DENIED);
+      await page
+        .getByRole('button', { name: /^제주|^서귀포/ })
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: 'store-card-excluded',
+    isState: true,
+    async show(page, t) {
+      await openStore(page, '건대역사점');
+      await waitForText(page, t('catalog.hours.title'));
+    },
+  },
+]);
