@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Skeleton, SkeletonGroup } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import type { PaymentBarcodeState } from '@/hooks/home/usePaymentBarcode';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 
 interface BarcodePlaceholderProps {
   state: PaymentBarcodeState;
@@ -14,6 +15,8 @@ interface BarcodePlaceholderProps {
 export default function BarcodePlaceholder({ state, skeletonClassName }: BarcodePlaceholderProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isNarrowScreen = useIsNarrowScreen();
+  const icon = state.isOnline ? 'alert-circle' : 'wifi-off';
   if (state.isOnline && !state.error) {
     return (
       <SkeletonGroup className="items-center gap-2">
@@ -24,7 +27,7 @@ export default function BarcodePlaceholder({ state, skeletonClassName }: Barcode
   }
   return (
     <ListRow
-      icon={state.isOnline ? 'alert-circle' : 'wifi-off'}
+      icon={isNarrowScreen ? undefined : icon}
       title={t('home.barcode.unavailable')}
       subtitle={state.isOnline ? getErrorMessage(state.error) : t('home.barcode.offline')}
       trailing={

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  AmountText,
   Button,
   CardFace,
   CardThumbnail,
@@ -17,6 +16,7 @@ import { useCardName } from '@/hooks/cards/useCardName';
 import { useBalanceLabel } from '@/hooks/home/useBalanceLabel';
 import { useHome } from '@/hooks/home/useHome';
 import { useMaximumBrightness } from '@/hooks/home/useMaximumBrightness';
+import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { Card } from '@/lib/api/cards';
 
@@ -37,6 +37,7 @@ interface CardPageProps {
 
 function CardPage({ card, balanceLabel, isCompact }: CardPageProps) {
   const name = useCardName()(card);
+  const { formatWon } = useFormatters();
   if (!isCompact) {
     return (
       <CardFace
@@ -49,12 +50,11 @@ function CardPage({ card, balanceLabel, isCompact }: CardPageProps) {
     );
   }
   return (
-    <View className="bg-surface-muted px-3">
+    <View className="grow justify-center bg-surface-muted px-3">
       <ListRow
         leading={<CardThumbnail design={card.design} width={56} />}
         title={name}
-        subtitle={balanceLabel}
-        trailing={<AmountText amount={card.balance} />}
+        subtitle={`${balanceLabel} ${formatWon(card.balance)}`}
       />
     </View>
   );

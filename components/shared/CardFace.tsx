@@ -32,13 +32,20 @@ interface CardFaceProps {
   children?: ReactNode;
 }
 
-function FaceText({ text, className }: { text: string | undefined; className?: string }) {
+interface FaceTextProps {
+  text: string | undefined;
+  numberOfLines?: number;
+  className?: string;
+}
+
+function FaceText({ text, numberOfLines = 1, className }: FaceTextProps) {
+  const variant = useIsNarrowScreen() ? 'captionStrong' : 'bodySmallStrong';
   if (!text) return null;
   return (
     <AppText
-      variant="bodySmallStrong"
+      variant={variant}
       color="white"
-      numberOfLines={1}
+      numberOfLines={numberOfLines}
       maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
       className={className}
     >
@@ -61,8 +68,8 @@ export default function CardFace({
 }: CardFaceProps) {
   const { t } = useTranslation();
   const shadowStyle = useShadowStyle('cardFace');
-  // On a narrow screen the large numerals would reach the drawing in the right half.
-  const amountVariant = useIsNarrowScreen() ? 'numeralSm' : 'numeralMd';
+  // On a narrow screen the usual sizes would reach the drawing in the right half.
+  const isNarrowScreen = useIsNarrowScreen();
   const radiusClassName = isAttached ? 'rounded-t-card' : 'rounded-card';
   return (
     <View className={`w-full flex-row ${radiusClassName}`} style={!isAttached && shadowStyle}>
@@ -76,17 +83,22 @@ export default function CardFace({
       </View>
       {/* The empty view sets the minimum height, so that large text can make the face taller. */}
       <View className="w-full" style={{ aspectRatio: CARD_ASPECT_RATIO, marginRight: '-100%' }} />
-      <View className="w-full justify-between gap-2 p-5">
-        <View className="max-w-[64%] flex-row items-center gap-2">
+      <View className={`w-full justify-between gap-2 ${isNarrowScreen ? 'p-4' : 'p-5'}`}>
+        <View className="max-w-[58%] flex-row items-center gap-1.5">
           {hasWordmark && <Wordmark fontSize={16} isWhite />}
           {isMain && <Tag label={t('common.card.main')} icon="star" tone="rewardSolid" />}
           {isFrozen && <Tag label={t('common.card.frozen')} icon="lock" tone="danger" />}
           <FaceText text={name} className="shrink" />
         </View>
         <View className="items-start gap-0.5">
-          <FaceText text={amountLabel} />
+          <FaceText text={amountLabel} numberOfLines={2} className="max-w-[58%]" />
           {amount !== undefined && (
-            <AmountText amount={amount} variant={amountVariant} color="white" isAnimated />
+            <AmountText
+              amount={amount}
+              variant={isNarrowScreen ? 'numeralSm' : 'numeralMd'}
+              color="white"
+              isAnimated
+            />
           )}
           <FaceText text={caption} />
           {children}

@@ -76,7 +76,7 @@ export default function CouponCard(props: CouponCardProps) {
     <SurfaceCard isPadded={false} onPress={onPress} className="min-h-[124px] flex-row">
       <CouponStub {...props} />
       <View className="flex-1 justify-center gap-0.5 py-3 pl-5 pr-4">
-        <View className="mb-1 flex-row items-center justify-between gap-2">
+        <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Tag
             label={t(`common.coupon.source.${source}`)}
             tone={isInactive ? 'neutral' : COUPON_SOURCE_STYLES[source].tone}

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { DURATIONS } from '@/constants/motion';
 import { STAMPS_PER_COUPON } from '@/constants/rewards';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 
 import Artwork from './Artwork';
 import ScaleIn from './ScaleIn';
 
-const STAMP_SIZE = 41;
 const COLUMN_COUNT = 6;
 /** A fixed tilt for each index, so that the stamps look pressed by hand. */
 const STAMP_ANGLES = [-6, 4, -3, 8, -8, 5, 9, -4, 3, -7, 6, 0];
@@ -19,14 +19,14 @@ interface StampGridProps {
 }
 
 function Stamp({ index, count, newCount = 0 }: StampGridProps & { index: number }) {
+  const size = useIsNarrowScreen() ? 36 : 41;
   const isLast = index === STAMPS_PER_COUPON - 1;
-  if (index >= count)
-    return <Artwork name={isLast ? 'stampReward' : 'stampEmpty'} width={STAMP_SIZE} />;
+  if (index >= count) return <Artwork name={isLast ? 'stampReward' : 'stampEmpty'} width={size} />;
 
   const stamp = (
     <Artwork
       name={isLast ? 'stampReward' : 'stampFilled'}
-      width={STAMP_SIZE}
+      width={size}
       style={{ transform: [{ rotate: `${STAMP_ANGLES[index]}deg` }] }}
     />
   );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { PAY_BUTTON_RISE, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
 
@@ -21,7 +22,8 @@ export default function TabBarPayButton({ label, onPress, isOffline }: PayAction
       aria-label={label}
       haptic="light"
       onPress={onPress}
-      className="absolute bottom-0 top-0 items-center justify-between self-center pb-3"
+      className="absolute bottom-0 items-center justify-between self-center pb-3"
+      style={{ height: TAB_BAR_HEIGHT + PAY_BUTTON_RISE }}
     >
       <View className="-mb-1 rounded-full bg-surface p-1" style={!isOffline && shadowStyle}>
         <View className="h-[54px] w-[54px] items-center justify-center rounded-full bg-border">
