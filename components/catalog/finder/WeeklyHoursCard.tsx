@@ -1,17 +1,10 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, SurfaceCard, Tag } from '@/components/shared';
-import { type DailyHours, getWeekday, isAllDay, WEEKDAYS } from '@/lib/catalog/hours';
+import { describeHours } from '@/lib/catalog/describeHours';
+import { getWeekday, WEEKDAYS } from '@/lib/catalog/hours';
 import type { Store } from '@/lib/catalog/types';
-
-function describeHours(hours: DailyHours | null, t: TFunction): string {
-  if (!hours) return t('catalog.hours.closedDay');
-  if (isAllDay(hours)) return t('catalog.hours.allDay');
-  const passesMidnight = hours.close < hours.open && hours.close !== '00:00';
-  return t(passesMidnight ? 'catalog.hours.overnightRange' : 'catalog.hours.range', hours);
-}
 
 export default function WeeklyHoursCard({ store, now }: { store: Store; now: number }) {
   const { t } = useTranslation();
