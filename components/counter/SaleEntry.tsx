@@ -12,6 +12,7 @@ import {
 import { useMenu } from '@/hooks/catalog/useMenu';
 import type { Counter } from '@/hooks/counter/useCounter';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import {
   type CartLine,
   checkLine,
@@ -33,13 +34,16 @@ interface SaleLineRowProps {
 function SaleLineRow({ line, maxQuantity, onChangeQuantity }: SaleLineRowProps) {
   const { t } = useTranslation();
   const { formatWon, getLocalizedText } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const checkedLine = checkLine(line, useMenu().data ?? [], []);
   const { item, thumbnailUrl, unitPrice } = checkedLine;
   const name = item ? getLocalizedText(item, 'name') : t('common.soldOut');
   const details = [formatWon(unitPrice), getLocalizedText(checkedLine, 'description')];
   return (
     <ListRow
-      leading={item && <MenuImage imageUrl={thumbnailUrl} tint={item.tint} size={44} />}
+      leading={
+        item && !isNarrowScreen && <MenuImage imageUrl={thumbnailUrl} tint={item.tint} size={44} />
+      }
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={

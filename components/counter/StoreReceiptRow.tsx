@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AmountText, ListRow, Tag } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { Receipt } from '@/lib/api/counter';
 import { formatLastFour } from '@/lib/format';
 
@@ -20,11 +21,12 @@ interface StoreReceiptRowProps {
 export default function StoreReceiptRow({ receipt, onPress }: StoreReceiptRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { kind, card, reversedAt } = receipt;
   const source = card ? formatLastFour(card.last4) : t('counter.history.couponOnly');
   return (
     <ListRow
-      {...ICON_PROPS[kind]}
+      {...(!isNarrowScreen && ICON_PROPS[kind])}
       title={`${t(`counter.receipt.kind.${kind}`)} ${source}`}
       subtitle={formatDateTime(receipt.createdAt)}
       onPress={onPress}

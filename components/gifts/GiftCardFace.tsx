@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { AmountText, CardFace } from '@/components/shared';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { CardDesign } from '@/lib/api/cards';
 
-const NARROW_SCREEN_WIDTH = 360;
 const SIX_DIGIT_AMOUNT = 100_000;
 
 interface GiftCardFaceProps {
@@ -16,7 +15,7 @@ interface GiftCardFaceProps {
 /** The amount shrinks where it would otherwise run into the drawing. */
 export default function GiftCardFace({ design, amount }: GiftCardFaceProps) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <CardFace design={design} hasWordmark amountLabel={t(`gifts.greetings.${design}`, '')}>
       {amount !== undefined && (

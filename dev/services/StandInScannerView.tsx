@@ -26,7 +26,7 @@ export default function StandInScannerView({ onScan }: ScannerViewProps) {
     gcTime: 0,
   });
   return (
-    <ScrollView horizontal contentContainerClassName="items-center gap-4 px-14">
+    <ScrollView horizontal contentContainerClassName="items-center gap-14 px-20">
       {data.map(({ barcode, label }) => (
         <Pressable
           key={barcode}

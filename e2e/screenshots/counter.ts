@@ -21,7 +21,10 @@ async function scanWithCamera(page: Page, t: TFunction, barcode: string) {
 
 async function openMenuPicker(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
-  await page.getByRole('button', { name: /^(아메리카노|Americano)/ }).waitFor();
+  await page
+    .getByRole('dialog')
+    .getByText(/^(아메리카노|Americano)$/)
+    .waitFor();
 }
 
 async function addItem(page: Page, t: TFunction, englishName: string) {

@@ -61,15 +61,15 @@ def drink_coupon(member):
 
 
 @pytest.fixture
-def scan(staff_client):
+def scan_barcode(staff_client):
     return lambda barcode: staff_client.post("/staff/scans", {"barcode": barcode})
 
 
 @pytest.fixture
-def pay(staff_client):
+def take_payment(staff_client):
     return lambda key=None, **body: staff_client.post("/staff/payments", body, key=key)
 
 
 @pytest.fixture
-def top_up(staff_client):
+def take_topup(staff_client):
     return lambda barcode, amount: staff_client.post("/staff/topups", {"barcode": barcode, "amount": amount})

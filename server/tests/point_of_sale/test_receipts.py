@@ -35,13 +35,13 @@ def test_another_store_does_not_list_the_receipt(create_receipt, other_staff_cli
 
 
 def test_store_list_pages_through_payments_and_topups_newest_first(
-    top_up, pay, create_printed_card, staff_client
+    take_topup, take_payment, create_printed_card, staff_client
 ):
     _, printed_barcode = create_printed_card(0)
     receipts = [
-        top_up(printed_barcode, 10_000),
-        pay(barcode=printed_barcode, amount=500),
-        top_up(printed_barcode, 1_000),
+        take_topup(printed_barcode, 10_000),
+        take_payment(barcode=printed_barcode, amount=500),
+        take_topup(printed_barcode, 1_000),
     ]
 
     first_page = staff_client.get("/staff/receipts?limit=2").json
@@ -52,8 +52,8 @@ def test_store_list_pages_through_payments_and_topups_newest_first(
     assert last_page["nextCursor"] is None
 
 
-def test_cancelled_topup_is_listed_once_as_reversed(top_up, barcode, staff_client):
-    staff_client.post(f"/staff/topups/{top_up(barcode, 3_000).json['id']}/cancel")
+def test_cancelled_topup_is_listed_once_as_reversed(take_topup, barcode, staff_client):
+    staff_client.post(f"/staff/topups/{take_topup(barcode, 3_000).json['id']}/cancel")
 
     [receipt] = staff_client.get("/staff/receipts").json["items"]
 
@@ -61,10 +61,12 @@ def test_cancelled_topup_is_listed_once_as_reversed(top_up, barcode, staff_clien
 
 
 @pytest.mark.parametrize("card_count", [1, 10])
-def test_store_list_query_count_is_constant(top_up, pay, create_printed_card, staff_client, card_count):
+def test_store_list_query_count_is_constant(
+    take_topup, take_payment, create_printed_card, staff_client, card_count
+):
     for _ in range(card_count):
         _, printed_barcode = create_printed_card(0)
-        top_up(printed_barcode, 10_000)
-        pay(barcode=printed_barcode, amount=1_000)
+        take_topup(printed_barcode, 10_000)
+        take_payment(barcode=printed_barcode, amount=1_000)
 
     assert count_queries(lambda: staff_client.get("/staff/receipts")) == 3
