@@ -1,8 +1,11 @@
 """Set-up, the passing of time, and the comparison of the server with the model after each step."""
 
+import re
+from collections import Counter
 from datetime import datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import ClassVar
 from uuid import uuid4
 
 import time_machine
@@ -46,6 +49,8 @@ def select_item(items, index):
 
 class BaseMachine(RuleBasedStateMachine):
     step_count = 0
+    # By path, with ids removed.
+    accepted_counts: ClassVar = Counter()
 
     def __init__(self):
         super().__init__()
@@ -82,7 +87,10 @@ class BaseMachine(RuleBasedStateMachine):
         response = send_request(path, body)
         expected_statuses = (200, 201, 204) if is_allowed else (409, 422)
         assert response.status_code in expected_statuses, (path, body, response.json)
-        return response if is_allowed else None
+        if not is_allowed:
+            return None
+        self.accepted_counts[re.sub(r"/[\w-]{21,}", "/*", path)] += 1
+        return response
 
     def check_money_request(self, client, path, body=None, *, is_allowed):
         key = uuid4().hex

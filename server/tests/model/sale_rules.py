@@ -10,7 +10,7 @@ from tests.model.state import Coupon, Sale
 
 NEXT_STATUSES = {"placed": "accepted", "accepted": "ready", "ready": "completed"}
 
-latte_counts = strategies.sampled_from([0, 1, 2, 5, 13, 18])
+latte_counts = strategies.sampled_from([2, 0, 1, 5, 13, 18])
 coupon_indexes = strategies.none() | indexes
 
 
