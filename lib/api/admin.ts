@@ -21,7 +21,7 @@ export type PhoneReplacement = Schema<'PhoneReplacement'>;
 export type StampAdjustment = Schema<'StampAdjustment'>;
 export type Level = Schema<'User'>['level'];
 
-function createReportApi(http: HttpClient) {
+function createChainReportApi(http: HttpClient) {
   return {
     getDashboard: (dayCount: number) =>
       http.request('GET /admin/dashboard', { query: { dayCount } }),
@@ -130,7 +130,7 @@ function createPayoutApi(http: HttpClient) {
 
 export function createAdminApi(http: HttpClient) {
   return {
-    ...createReportApi(http),
+    ...createChainReportApi(http),
     ...createMemberApi(http),
     ...createCardApi(http),
     ...createCouponEventApi(http),
