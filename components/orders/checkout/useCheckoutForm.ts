@@ -32,8 +32,10 @@ export function useCheckoutForm(checkout: Checkout, onConfirmStore: () => void) 
         return onConfirmStore();
       }
       const contactPhone = cart.mode === 'delivery' ? value.contactPhone : undefined;
+      // Each source pays the share that the member saw, even if the balance has changed since.
+      const cardAmount = checkout.paySource.kind === 'split' ? quote.cardAmount : undefined;
       placement.mutate(
-        { ...request, note: value.note, contactPhone, expectedTotal: quote.total },
+        { ...request, note: value.note, contactPhone, cardAmount, expectedTotal: quote.total },
         {
           onError(error) {
             if (!getInvalidFields(error).includes('contactPhone')) return;

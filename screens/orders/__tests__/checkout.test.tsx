@@ -56,6 +56,16 @@ describe('before payment', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the note while the connection is lost', async () => {
+    const { device } = await renderCheckout();
+    fireEvent.changeText(await screen.findByLabelText('요청 사항'), '빨대는 빼 주세요');
+
+    await device.setNetworkConnected(false);
+    await device.setNetworkConnected(true);
+
+    expect(await screen.findByDisplayValue('빨대는 빼 주세요')).toBeOnTheScreen();
+  });
+
   it('keeps the note across a restart', async () => {
     const { restartApp } = await renderCheckout();
     fireEvent.changeText(await screen.findByLabelText('요청 사항'), '빨대는 빼 주세요');
@@ -118,7 +128,11 @@ describe('payment', () => {
   });
 
   it("splits the payment at the member's card amount", async () => {
-    const { api } = await renderCheckout();
+    const { api } = await renderCheckout({
+      responses: {
+        'POST /orders/quote': ({ body }) => buildQuote({ cardAmount: body.cardAmount ?? 10_000 }),
+      },
+    });
 
     fireEvent.press(await screen.findByRole('switch', { name: /나눠서 결제/ }));
     fireEvent.changeText(await screen.findByDisplayValue('10,000'), '4,000');
@@ -130,6 +144,16 @@ describe('payment', () => {
       paymentMethodId: 'method-1',
       cardAmount: 4000,
     });
+  });
+
+  it('orders a default split with the card amount that it showed', async () => {
+    const quote = buildQuote({ shortfall: 2300, cardAmount: 7700, externalAmount: 2300 });
+    const { api } = await renderCheckout({ responses: { 'POST /orders/quote': quote } });
+
+    await pressButton('나눠서 결제');
+    await payForOrder();
+
+    expect(api.getRequests('POST /orders')[0]?.body.cardAmount).toBe(7700);
   });
 
   it('pays with a payment method alone when the member has no card', async () => {

@@ -62,7 +62,7 @@ def test_unit_covered_by_a_coupon_earns(complete_order, member, latte):
     assert (order["total"], order["earnedCount"]) == (0, 1)
 
 
-def test_receipt_says_that_no_item_earns(complete_order):
+def test_order_without_reward_items_has_a_no_earn_reason(complete_order):
     order = complete_order(items=[create_line(MenuItemFactory(earns_reward=False))])
 
     assert order["noEarnReason"] == "no_reward_items"
