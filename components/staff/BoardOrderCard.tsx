@@ -50,7 +50,9 @@ export default function BoardOrderCard(props: BoardOrderActionsProps) {
       <View className="flex-row items-center gap-2">
         <NumeralText value={order.pickupNo} variant="numeralMd" role="heading" />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <OrderModeTag mode={order.mode} />
+          <View className="max-w-full">
+            <OrderModeTag mode={order.mode} />
+          </View>
           <AppText variant="bodySmall" color="textMuted" numberOfLines={1} className="max-w-full">
             {order.nickname}
           </AppText>
