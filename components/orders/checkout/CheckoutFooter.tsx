@@ -69,7 +69,8 @@ function ShortfallActions({ quote: { shortfall, topupAmount }, ...props }: Short
       />
       <View className="flex-row flex-wrap-reverse gap-2">
         <Button
-          label={t('orders.paySource.split')}
+          label={t('orders.shortfall.split')}
+          accessibilityLabel={t('orders.paySource.split')}
           variant={topupAmount ? 'neutral' : 'primary'}
           onPress={props.onSplit}
           className="grow"

@@ -9,6 +9,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '@/components/shared';
+import { usePreventBackWhilePaying } from '@/hooks/app/useMoneyMutation';
 import { useTopup } from '@/hooks/cards/useCardMutations';
 import { useCheckout } from '@/hooks/orders/useCheckout';
 
@@ -38,6 +39,7 @@ export default function CheckoutForm() {
   const { form, placement } = useCheckoutForm(checkout, () => setOpenSheet('farStore'));
   const { isOnline, loadError, isLoading, reload, quoteQuery } = checkout;
   const closeSheet = () => setOpenSheet(null);
+  usePreventBackWhilePaying();
 
   function confirmStore() {
     closeSheet();
