@@ -5,6 +5,6 @@ from gevent import monkey
 # Modules bind the blocking standard library when imported, so the patch comes first.
 monkey.patch_all()
 
-from dev.serve import commands  # noqa: E402
+from dev.serve import run_command  # noqa: E402
 
-commands()
+run_command()

@@ -29,11 +29,11 @@ from hanjan.config import REDIS_TIMEOUTS
 
 
 @click.group()
-def commands() -> None:
+def run_command() -> None:
     logging.basicConfig(level=logging.WARNING)
 
 
-@commands.command("serve")
+@run_command.command("serve")
 @click.option("--memory", is_flag=True, help="Run the in-memory stand-in, with no PostgreSQL or Redis.")
 @click.option("--reset", is_flag=True, help="Delete the database first.")
 @click.option("--worker/--no-worker", default=True, help="Run the Celery worker and its scheduler.")

@@ -38,15 +38,17 @@ def get_store_room(store_id: UUID) -> str:
 def publish_to_user(
     user_id: UUID, topic: Topic, target_id: UUID | None = None, status: str | None = None
 ) -> None:
-    _publish(get_user_room(user_id), topic=topic, id=target_id, status=status)
+    _publish_change(get_user_room(user_id), topic=topic, id=target_id, status=status)
 
 
 def publish_to_store_staff(store_id: UUID, target_id: UUID | None = None, status: str | None = None) -> None:
-    _publish(get_store_room(store_id), topic=Topic.BOARD, id=target_id, status=status, storeId=store_id)
+    _publish_change(
+        get_store_room(store_id), topic=Topic.BOARD, id=target_id, status=status, storeId=store_id
+    )
 
 
 def publish_to_everyone(topic: Topic, store_id: UUID | None = None) -> None:
-    _publish(None, topic=topic, storeId=store_id)
+    _publish_change(None, topic=topic, storeId=store_id)
 
 
 def close_socket(socket_id: str) -> None:
@@ -54,7 +56,7 @@ def close_socket(socket_id: str) -> None:
     call_after_commit(lambda: publisher.disconnect(socket_id))
 
 
-def _publish(room: str | None, **fields: object) -> None:
+def _publish_change(room: str | None, **fields: object) -> None:
     message = {name: str(value) for name, value in fields.items() if value is not None}
     publisher = _get_publisher()
     call_after_commit(lambda: publisher.emit(CHANGE_EVENT, message, to=room))
