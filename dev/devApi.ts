@@ -8,7 +8,7 @@ import { devConfig } from './environment';
 /** A client for the routes that only the dev server has. */
 export const devHttp = axios.create({ baseURL: devConfig.apiUrl, timeout: 15_000 });
 
-export interface TestCard {
+interface TestCard {
   number: string;
   pin: string;
   balance: number;

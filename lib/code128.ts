@@ -21,7 +21,7 @@ const STOP = 106;
 const CHECKSUM_MODULUS = 103;
 const QUIET_ZONE_MODULES = 10;
 
-export interface Code128Symbol {
+interface Code128Symbol {
   /** Offsets and widths in modules, from the left edge of the quiet zone. */
   bars: { offset: number; width: number }[];
   /** The total width, with both quiet zones. */

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-export interface ConnectionState {
+interface ConnectionState {
   isNetworkConnected: boolean;
   /** False from a request that got no answer until the next answer. */
   isServerReachable: boolean;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { DURATIONS } from '@/constants/motion';
 import { playHaptic } from '@/lib/haptics';
 
-export type ToastKind = 'success' | 'error' | 'info';
+type ToastKind = 'success' | 'error' | 'info';
 
 export interface Toast {
   message: string;

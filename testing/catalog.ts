@@ -32,7 +32,7 @@ export const STORES = {
 };
 
 export const LATTE = buildMenuItem({ options: DRINK_OPTIONS, badge: 'best' });
-export const SALT_BREAD = buildMenuItem({
+const SALT_BREAD = buildMenuItem({
   id: 'item-2',
   name: '소금빵',
   nameEn: 'Salt bread',

@@ -5,10 +5,10 @@ import { KeyValueRow, RefusalSheet, TextSpan } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import {
-  ApiRequestError,
   getNumberDetail,
   hasErrorCode,
   isConnectionError,
+  isRefusedAfterCharge,
 } from '@/lib/api/errors';
 import { getLargestAllowedAmount, MAX_TOTAL_BALANCE } from '@/lib/cards/limits';
 
@@ -21,15 +21,6 @@ interface PaymentRefusalSheetProps {
   minAmount: number;
   /** Applies the largest amount that the limits allow. */
   onChangeAmount: (amount: number) => void;
-}
-
-/** The text of PAYMENT_TIMEOUT already says that the charge is being cancelled. */
-function isRefusedAfterCharge(error: Error | null): boolean {
-  return (
-    error instanceof ApiRequestError &&
-    error.code !== 'PAYMENT_TIMEOUT' &&
-    error.details.isChargeBeingCancelled === true
-  );
 }
 
 function AllowanceFigures({ remainingAllowance }: { remainingAllowance: number }) {

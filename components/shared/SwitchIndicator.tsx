@@ -5,7 +5,7 @@ import { DURATIONS } from '@/constants/motion';
 
 const THUMB_TRAVEL = 20;
 
-/** The drawing of a switch. `ToggleSwitch` and `SwitchRow` make it a control. */
+/** The drawing of a switch. `SwitchRow` makes it a control. */
 export default function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: DURATIONS.fade }) }],

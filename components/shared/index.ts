@@ -34,7 +34,6 @@ export { default as FilterPill } from './FilterPill';
 export { default as FilterPillBar } from './FilterPillBar';
 export { default as FloatingTabBar } from './FloatingTabBar';
 export { default as GradientView } from './GradientView';
-export { default as GroupedRow } from './GroupedRow';
 export { default as HeaderBar } from './HeaderBar';
 export { default as HorizontalList } from './HorizontalList';
 export { default as Icon } from './Icon';
@@ -84,7 +83,6 @@ export { default as TextField } from './TextField';
 export { default as TextSpan } from './TextSpan';
 export { default as ThemeProvider } from './ThemeProvider';
 export { default as Timeline } from './Timeline';
-export { default as ToggleSwitch } from './ToggleSwitch';
 export { default as Wordmark } from './Wordmark';
 
 export { useBoundField } from './form/formContexts';

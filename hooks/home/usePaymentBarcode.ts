@@ -5,9 +5,9 @@ import { useChangeListener } from '@/hooks/app/useChangeListener';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useHasExpired } from '@/hooks/shared/useCountdown';
 import type { Schema } from '@/lib/api/types';
+import { CARD_NUMBER_LENGTH } from '@/lib/cards/cardNumbers';
 
 const BARCODE_QUERY_KEY = 'paymentBarcode';
-const CARD_NUMBER_LENGTH = 16;
 /** The next code is requested this long before the current one expires, so there is no gap. */
 const RENEWAL_MARGIN_MS = 2000;
 const RETRY_INTERVAL_MS = 10_000;
@@ -25,7 +25,7 @@ async function requestBarcode(createBarcode: () => Promise<Schema<'PaymentBarcod
   };
 }
 
-export type PaymentBarcode = Awaited<ReturnType<typeof requestBarcode>>;
+type PaymentBarcode = Awaited<ReturnType<typeof requestBarcode>>;
 
 function getRenewalDelay(barcode: PaymentBarcode | undefined, from: number): number {
   return Math.max(1, (barcode?.expiresAt ?? 0) - RENEWAL_MARGIN_MS - from);

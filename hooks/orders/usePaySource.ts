@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useCards } from '@/hooks/cards/useCards';
 import { usePaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
 
-export type PaySourceKind = 'card' | 'split' | 'method';
+type PaySourceKind = 'card' | 'split' | 'method';
 
 /** What an order is paid with: the main card alone, until the member chooses otherwise. */
 export function usePaySource(isCardAccepted: boolean) {

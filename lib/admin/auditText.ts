@@ -50,7 +50,7 @@ function isEmptyValue(value: unknown): boolean {
   return value === null || value === '' || (Array.isArray(value) && value.length === 0);
 }
 
-function describeHours(hours: Record<string, unknown>, { t }: TextContext): string {
+function describeWeeklyHours(hours: Record<string, unknown>, { t }: TextContext): string {
   const lines = WEEKDAYS.map((weekday) => {
     const dailyHours = hours[weekday];
     const range = isRecord(dailyHours)
@@ -85,7 +85,7 @@ function describeValue(field: string, value: unknown, context: TextContext): str
       .map((item) => describeValue(field, item, context))
       .join(field === 'options' ? '\n' : ', ');
   if (isRecord(value))
-    return field === 'hours' ? describeHours(value, context) : describeOption(value, context);
+    return field === 'hours' ? describeWeeklyHours(value, context) : describeOption(value, context);
 
   const text = String(value);
   if (TIME_FIELDS.includes(field)) return formatDateTime(text, language);

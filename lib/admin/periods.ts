@@ -4,7 +4,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export const MAX_PERIOD_DAY_COUNT = 93;
 export const PERIOD_PRESETS = ['yesterday', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 /** Seoul dates such as "2027-01-09", both ends included. */
 export interface Period {

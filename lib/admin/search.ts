@@ -1,6 +1,5 @@
+import { CARD_NUMBER_LENGTH } from '@/lib/cards/cardNumbers';
 import { extractDigits } from '@/lib/format';
-
-const CARD_NUMBER_LENGTH = 16;
 
 /** Returns the card number if `query` is one, or a barcode, however it is spaced. */
 export function findCardNumber(query: string): string | null {

@@ -2,7 +2,7 @@ import type { HttpClient } from './httpClient';
 import type { QueryParams, RequestBody, Schema } from './types';
 
 export type Dashboard = Schema<'Dashboard'>;
-export type DayFigures = Schema<'DayFigures'>;
+type DayFigures = Schema<'DayFigures'>;
 export type MemberSummary = Schema<'MemberSummary'>;
 export type MemberDetail = Schema<'MemberDetail'>;
 export type SupportCard = Schema<'SupportCard'>;

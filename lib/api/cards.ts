@@ -12,7 +12,7 @@ export type AutoTopup = Schema<'AutoTopup'>;
 export type PaymentMethod = Schema<'PaymentMethod'>;
 export type BankAccount = Schema<'BankAccount'>;
 
-export type TopupVariables = RequestBody<'POST /cards/{card_id}/topup'> & { cardId: string };
+type TopupVariables = RequestBody<'POST /cards/{card_id}/topup'> & { cardId: string };
 
 export function createCardsApi(http: HttpClient) {
   const getCardPath = (cardId: string) => ({ card_id: cardId });

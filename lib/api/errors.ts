@@ -37,6 +37,15 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'CONNECTION_REQUIRED', 'PAYMENT_UNCONFIRMED');
 }
 
+/** True for a refusal found after the charge. PAYMENT_TIMEOUT's own text already says so. */
+export function isRefusedAfterCharge(error: unknown): boolean {
+  return (
+    error instanceof ApiRequestError &&
+    error.code !== 'PAYMENT_TIMEOUT' &&
+    error.details.isChargeBeingCancelled === true
+  );
+}
+
 export function getNumberDetail(error: unknown, name: string): number | undefined {
   const value = error instanceof ApiRequestError ? error.details[name] : undefined;
   return typeof value === 'number' ? value : undefined;

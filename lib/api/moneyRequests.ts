@@ -64,8 +64,6 @@ export function createMoneyRequestSender(options: MoneyRequestSenderOptions) {
   };
 }
 
-export type MoneyRequestSender = ReturnType<typeof createMoneyRequestSender>;
-
 /** After no answer or a 5xx, the money may or may not have moved. */
 function isFinalRefusal(error: unknown): boolean {
   if (!(error instanceof ApiRequestError) || error.statusCode === undefined) return false;

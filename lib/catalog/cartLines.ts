@@ -11,7 +11,7 @@ export interface CartLine {
   quantity: number;
 }
 
-export type CartLineProblem = 'discontinued' | 'soldOut' | 'optionsChanged';
+type CartLineProblem = 'discontinued' | 'soldOut' | 'optionsChanged';
 
 /** Lines of the same item and options have the same id, and are one line in the cart. */
 export function getLineId({ menuItemId, options }: Omit<CartLine, 'quantity'>): string {

@@ -28,7 +28,7 @@ export function isAllDay(hours: DailyHours): boolean {
 }
 
 /** A closing time at or before the opening time falls on the next day. */
-export function endsOnNextDay(hours: DailyHours): boolean {
+function endsOnNextDay(hours: DailyHours): boolean {
   return hours.close <= hours.open;
 }
 

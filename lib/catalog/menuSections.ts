@@ -1,7 +1,7 @@
 import { createTextMatcher } from './search';
 import type { MenuItem } from './types';
 
-export interface MenuCategory {
+interface MenuCategory {
   name: string;
   nameEn: string;
   items: MenuItem[];

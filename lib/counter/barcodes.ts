@@ -1,4 +1,5 @@
-const CARD_NUMBER_LENGTH = 16;
+import { CARD_NUMBER_LENGTH } from '@/lib/cards/cardNumbers';
+
 /** A coupon, the app's card with its one-time code, and a physical card. */
 const BARCODE_LENGTHS = [20, 22, 24];
 const REPEAT_INTERVAL_MS = 2000;

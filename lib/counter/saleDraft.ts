@@ -13,7 +13,7 @@ export interface ScannedCard extends Pick<Scan, 'member' | 'isUnsoldCard'> {
   remainingAllowance: number;
 }
 
-export interface ScannedCoupon extends Pick<Scan, 'member'> {
+interface ScannedCoupon extends Pick<Scan, 'member'> {
   coupon: NonNullable<Scan['coupon']>;
 }
 

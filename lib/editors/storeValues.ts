@@ -23,7 +23,7 @@ export interface StoreValues
   preparationSecondsPerUnit: number | null;
 }
 
-export interface DailyHoursValues extends DailyHours {
+interface DailyHoursValues extends DailyHours {
   mode: (typeof HOURS_MODES)[number];
 }
 

@@ -1,4 +1,4 @@
-import { ApiRequestError, getStringDetail, hasErrorCode } from '@/lib/api/errors';
+import { getStringDetail, hasErrorCode } from '@/lib/api/errors';
 import type { OrderMode, QuoteRequest } from '@/lib/api/orders';
 import type { CartLine } from '@/lib/catalog/cartLines';
 import type { DeliveryAddress } from '@/lib/catalog/types';
@@ -42,9 +42,4 @@ export function findUnconfirmedOrderId(error: unknown): string | undefined {
     hasErrorCode(error, 'PREVIOUS_REQUEST_SUCCEEDED') &&
     getStringDetail(error, 'operation') === 'placeOrder';
   return isOrder ? getStringDetail(error, 'resourceId') : undefined;
-}
-
-/** True if the refusal came after the payment method was charged. */
-export function isChargeBeingCancelled(error: unknown): boolean {
-  return error instanceof ApiRequestError && error.details.isChargeBeingCancelled === true;
 }

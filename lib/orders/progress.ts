@@ -4,7 +4,7 @@ const OPEN_STATUSES: OrderStatus[] = ['placed', 'accepted', 'ready', 'out_for_de
 
 export type OrderOutcome = Pick<OrderSummary, 'status' | 'refundedAt'>;
 
-export interface ProgressStep {
+interface ProgressStep {
   status: OrderStatus;
   state: 'done' | 'current' | 'pending' | 'failed';
   reachedAt: string | null;
@@ -14,7 +14,7 @@ export function isOrderOpen({ status }: { status: OrderStatus }): boolean {
   return OPEN_STATUSES.includes(status);
 }
 
-export function isOrderAborted({ status }: { status: OrderStatus }): boolean {
+function isOrderAborted({ status }: { status: OrderStatus }): boolean {
   return status === 'cancelled' || status === 'rejected';
 }
 

@@ -10,7 +10,7 @@ const VIEWS = ['list', 'map'] as const;
 /** The switch's height with the gap above it. */
 export const VIEW_SWITCH_CLEARANCE = 62;
 
-export type FinderView = (typeof VIEWS)[number];
+type FinderView = (typeof VIEWS)[number];
 
 interface ViewSwitchProps {
   value: FinderView;

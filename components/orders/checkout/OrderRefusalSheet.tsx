@@ -5,8 +5,13 @@ import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { type Fix, useCartFix } from '@/hooks/orders/useCartFix';
 import { useFinishCheckout } from '@/hooks/orders/usePlaceOrder';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { getNumberDetail, hasErrorCode, isConnectionError } from '@/lib/api/errors';
-import { findUnconfirmedOrderId, isChargeBeingCancelled } from '@/lib/orders/checkout';
+import {
+  getNumberDetail,
+  hasErrorCode,
+  isConnectionError,
+  isRefusedAfterCharge,
+} from '@/lib/api/errors';
+import { findUnconfirmedOrderId } from '@/lib/orders/checkout';
 
 import type { CheckoutSheet } from './checkoutSheet';
 
@@ -78,10 +83,11 @@ function useRefusalContent(props: OrderRefusalSheetProps) {
   if (isConnectionError(error)) {
     return { icon: 'wifi-off' as const, title: t('cards.refusal.connectionTitle'), message };
   }
-  const isBeingCancelled = !hasErrorCode(error, 'PAYMENT_TIMEOUT') && isChargeBeingCancelled(error);
   return {
     title: t('orders.refusal.title'),
-    message: isBeingCancelled ? `${message} ${t('orders.refusal.chargeCancelled')}` : message,
+    message: isRefusedAfterCharge(error)
+      ? `${message} ${t('orders.refusal.chargeCancelled')}`
+      : message,
     fix: cartFix ?? paymentFix,
   };
 }
