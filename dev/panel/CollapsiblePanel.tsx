@@ -11,11 +11,11 @@ export default function CollapsiblePanel({ services }: { services: DeviceService
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View
-      className="max-h-[40%] bg-[#211A15]"
+      className="max-h-[40%] bg-ink"
       style={{ paddingBottom: initialWindowMetrics?.insets.bottom }}
     >
       <Pressable role="button" aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
-        <Text className="py-1.5 text-center text-[12px] text-[#F5F0EA]">
+        <Text className="py-1.5 text-center text-[12px] text-white">
           {isOpen ? 'Close the dev panel' : 'Dev panel'}
         </Text>
       </Pressable>

@@ -33,7 +33,7 @@ export default function DevPanel({ services: { secureStorage } }: { services: De
   const error = action.error ?? message.error;
 
   return (
-    <ScrollView className="bg-[#211A15]" contentContainerClassName="gap-4 p-4">
+    <ScrollView className="bg-ink" contentContainerClassName="gap-4 p-4">
       {error && <PanelText>Dev server: {describeError(error)}</PanelText>}
       <PanelSection title="Sign in as">
         {TEST_LOGINS.map((name) => (

@@ -4,7 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 export function PanelSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View className="gap-1.5">
-      <Text className="text-[12px] text-[#B1AAA2]">{title}</Text>
+      <Text className="text-[12px] text-white/70">{title}</Text>
       <View className="flex-row flex-wrap gap-1.5">{children}</View>
     </View>
   );
@@ -12,7 +12,7 @@ export function PanelSection({ title, children }: { title: string; children: Rea
 
 export function PanelText({ children }: { children: ReactNode }) {
   return (
-    <Text selectable className="w-full text-[13px] text-[#F5F0EA]">
+    <Text selectable className="w-full text-[13px] text-white">
       {children}
     </Text>
   );
@@ -29,9 +29,9 @@ export function PanelButton({ label, isSelected = false, onPress }: PanelButtonP
     <Pressable
       role="button"
       onPress={onPress}
-      className={`rounded-[8px] px-3 py-2 ${isSelected ? 'bg-[#C4400F]' : 'bg-[#4D453F]'}`}
+      className={`rounded-[8px] px-3 py-2 ${isSelected ? 'bg-primary' : 'bg-white/20'}`}
     >
-      <Text className="text-[13px] text-[#FFF]">{label}</Text>
+      <Text className="text-[13px] text-white">{label}</Text>
     </Pressable>
   );
 }

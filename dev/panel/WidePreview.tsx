@@ -9,7 +9,7 @@ import DevPanel from './DevPanel';
 export default function WidePreview({ services }: { services: DeviceServices }) {
   const [appUrl] = useState(window.location.href);
   return (
-    <View className="flex-1 flex-row items-center justify-center gap-6 bg-[#E3DACF] p-4">
+    <View className="flex-1 flex-row items-center justify-center gap-6 bg-border p-4">
       <View className="h-full max-h-[844px] w-[390px] overflow-hidden rounded-[28px]">
         <iframe title="Hanjan" src={appUrl} style={{ height: '100%', border: 0 }} />
       </View>

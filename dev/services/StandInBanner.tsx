@@ -37,14 +37,14 @@ export default function StandInBanner() {
     <Pressable
       role="alert"
       testID="system-banner"
-      className="absolute inset-x-2 top-2 gap-0.5 rounded-[18px] bg-[#2B2B2E] px-4 py-3"
+      className="absolute inset-x-2 top-2 gap-0.5 rounded-[18px] bg-ink px-4 py-3"
       onPress={() => {
         showBanner(null);
         if (orderId) pressListeners.forEach((listener) => listener(orderId));
       }}
     >
-      <Text className="font-[Pretendard-Bold] text-[14px] text-[#FFF]">{title}</Text>
-      <Text selectable className="font-[Pretendard-Medium] text-[13px] text-[#FFF]">
+      <Text className="font-[Pretendard-Bold] text-[14px] text-white">{title}</Text>
+      <Text selectable className="font-[Pretendard-Medium] text-[13px] text-white">
         {body}
       </Text>
     </Pressable>

@@ -32,10 +32,10 @@ export default function StandInScannerView({ onScan }: ScannerViewProps) {
           key={barcode}
           role="button"
           onPress={() => onScan(barcode)}
-          className="w-48 items-center rounded-[8px] bg-[#FFF] px-1 pb-0.5 pt-1.5"
+          className="w-48 items-center rounded-[8px] bg-white px-1 pb-0.5 pt-1.5"
         >
           <Barcode digits={barcode} label={barcode} height={26} />
-          <Text numberOfLines={1} className="font-[Pretendard-Bold] text-[12px] text-[#211A15]">
+          <Text numberOfLines={1} className="font-[Pretendard-Bold] text-[12px] text-ink">
             {label}
           </Text>
         </Pressable>
