@@ -51,7 +51,8 @@ export default function ShortfallTopupSheet(props: ShortfallTopupSheetProps) {
         <PaymentMethodGate choice={methodChoice}>
           <Button
             label={t('orders.shortfall.confirm', { amount: formatWon(amount) })}
-            isLoading={topup.isPending}
+            // Until the quote is refetched, `amount` can be a shortfall that was just topped up.
+            isLoading={topup.isPending || checkout.quoteQuery.isFetching}
             onPress={topUpCard}
           />
         </PaymentMethodGate>

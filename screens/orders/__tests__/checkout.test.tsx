@@ -191,6 +191,19 @@ describe('payment', () => {
     expect(api.getRequests('POST /orders')[0]?.body.paymentMethodId).toBeUndefined();
   });
 
+  it('does not top up the same shortfall again while the new quote is loading', async () => {
+    const { api } = await renderCheckout({
+      responses: { 'POST /orders/quote': SHORT_QUOTE, 'POST /cards/{card_id}/topup': buildCard() },
+    });
+    await pressButton('3,000원 충전');
+    api.setResponses({ 'POST /orders/quote': () => new Promise(() => {}) });
+    await pressButton('3,000원 충전하기');
+
+    await pressButton('3,000원 충전');
+
+    expect(await screen.findByRole('button', { name: '3,000원 충전하기' })).toBeDisabled();
+  });
+
   it('confirms a distant pickup store that is new to the member', async () => {
     const { api } = await renderCheckout({
       responses: {
