@@ -193,13 +193,32 @@ describe('inbox', () => {
     expect(await screen.findByText('We added ₩30,000 to your card.')).toBeOnTheScreen();
   });
 
-  test('a press marks it read and opens its card', async () => {
+  test('a press marks it read', async () => {
     const { api } = await renderInbox();
 
     await pressControl(/자동 충전했어요/);
 
     expect(api.getRequests('POST /notifications/{notification_id}/read')).toHaveLength(1);
+  });
+
+  test('a press opens its card', async () => {
+    const { api } = await renderInbox();
+
+    await pressControl(/자동 충전했어요/);
+
     expect(api.getRequests('GET /cards/{card_id}')[0]?.path).toEqual({ card_id: 'card-1' });
+  });
+
+  test('a press on a claimed gift opens the sent gifts', async () => {
+    const notification = buildNotification({ kind: 'gift_claimed' });
+    const { api } = await renderApp({
+      routes: [{ name: 'NotificationInbox' }],
+      responses: { 'GET /notifications': buildPage([notification]) },
+    });
+
+    await pressControl(/선물이 잘 전달됐어요/);
+
+    expect(api.getRequests('GET /gifts/sent')).toHaveLength(1);
   });
 
   test('reading all leaves out those that arrive later', async () => {
@@ -214,7 +233,10 @@ describe('inbox', () => {
 });
 
 describe('deletion', () => {
-  function renderDeletion(preview: { balance?: number; blockers?: 'open_order'[] }) {
+  function renderDeletion(preview: {
+    balance?: number;
+    blockers?: ('open_order' | 'unclaimed_gift')[];
+  }) {
     return renderApp({
       routes: [{ name: 'DeleteAccount' }],
       responses: {
@@ -229,6 +251,14 @@ describe('deletion', () => {
 
     expect(await screen.findByText(/진행 중인 주문이 끝나야/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '탈퇴하기' })).toBeDisabled();
+  });
+
+  test('an unclaimed gift leads to the sent gifts', async () => {
+    const { api } = await renderDeletion({ blockers: ['unclaimed_gift'] });
+
+    await pressControl('보기');
+
+    expect(api.getRequests('GET /gifts/sent')).toHaveLength(1);
   });
 
   test('a balance needs a bank account first', async () => {

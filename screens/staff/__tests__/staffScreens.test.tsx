@@ -4,7 +4,8 @@ import type { BoardOrder } from '@/lib/api/staff';
 import { rejectWith, type FakeResponses } from '@/testing/fakeApi';
 import { buildBoardOrder, buildBoardPage } from '@/testing/fixtures/board';
 import { buildMenuItem, buildStore, buildStoreState } from '@/testing/fixtures/catalog';
-import { buildStaffUser } from '@/testing/fixtures/users';
+import { buildOperatorUser, buildStaffUser } from '@/testing/fixtures/users';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 const STATUS_ROUTE = 'POST /staff/orders/{order_id}/status';
@@ -121,6 +122,28 @@ describe('the order board', () => {
   });
 });
 
+test("an operator who switches stores sees only the new store's orders", async () => {
+  const firstStore = buildStore({ id: 'store-1', name: '왕십리점' });
+  const secondStore = buildStore({ id: 'store-2', name: '서울숲점' });
+  await renderApp({
+    user: buildOperatorUser(),
+    preferences: { consoleStoreId: firstStore.id },
+    routes: [{ name: 'StaffTabs', params: { screen: 'OrderBoard' } }],
+    responses: {
+      'GET /stores': { items: [firstStore, secondStore] },
+      'GET /staff/store': buildStoreState({ store: firstStore }),
+      'GET /staff/orders': ({ query }) =>
+        buildBoardPage(buildBoardOrder(query?.storeId === firstStore.id ? 1 : 2)),
+    },
+  });
+
+  await pressControl(/왕십리점/);
+  await pressControl(/서울숲점/, 'radio');
+
+  expect(await screen.findByTestId('board-order-2')).toBeOnTheScreen();
+  expect(screen.queryByTestId('board-order-1')).toBeNull();
+});
+
 describe('past orders', () => {
   async function openPastOrder(overrides: Partial<BoardOrder>) {
     const order = buildBoardOrder(5, { status: 'completed', ...overrides });
@@ -193,5 +216,20 @@ describe('the sold-out screen', () => {
     fireEvent.press(await screen.findByRole('radio', { name: '30분' }));
     await pressButton('지금부터 30분 멈추기');
     expect(api.getRequests('PUT /staff/store/pause')[0]?.body).toEqual({ minutes: 30 });
+  });
+
+  test('a paused store resumes orders at once', async () => {
+    await renderSoldOut({
+      'GET /staff/store': buildStoreState({
+        isTakingOrders: false,
+        pausedUntil: '2027-01-10T09:30:00+09:00',
+      }),
+      'DELETE /staff/store/pause': buildStoreState(),
+    });
+    await pressButton(/^새 주문 잠시 멈추기/);
+
+    await pressButton('지금 다시 받기');
+
+    expect(await screen.findByText('새 주문을 다시 받아요')).toBeOnTheScreen();
   });
 });
