@@ -1,5 +1,6 @@
 import { createApi } from '@/lib/api';
 import { createHttpClient } from '@/lib/api/httpClient';
+import { createCatalogPersister } from '@/lib/api/queryClient';
 import type { AppConfig } from '@/lib/config';
 import type { DeviceServices } from '@/lib/device/types';
 import { createErrorReporter } from '@/lib/errorReports';
@@ -41,6 +42,7 @@ export function createAppRuntime(config: AppConfig, services: DeviceServices) {
     config,
     services,
     api,
+    catalogPersister: createCatalogPersister(services.fileCache, config.version),
     reportError: createErrorReporter(api.system.reportError, config.version),
     sessionStore,
     preferencesStore,

@@ -52,6 +52,7 @@ export function createFakeDevice(overrides: ServiceOverrides = {}) {
   const services: DeviceServices = {
     secureStorage: { ...secureStorage, ...overrides.secureStorage },
     storage: { ...storage, ...overrides.storage },
+    fileCache: { ...createMemoryStorage(), ...overrides.fileCache },
     crypto: {
       createUuid: () => randomUUID(),
       hashSha256: async (text) => createHash('sha256').update(text).digest('hex'),

@@ -25,7 +25,7 @@ export default function RecommendedMenu({ items }: { items: HomeOverview['recomm
             key={item.id}
             name={getLocalizedText(item, 'name')}
             price={item.price}
-            imageUrl={item.imageUrl}
+            imageUrl={item.thumbnailUrl}
             tint={item.tint}
             badge={item.badge}
             isCompact

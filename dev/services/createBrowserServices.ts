@@ -38,6 +38,7 @@ export function createBrowserServices(apiUrl: string): DeviceServices {
       removeItem: async (key) => sessionStorage.removeItem(key),
     },
     storage: AsyncStorage,
+    fileCache: AsyncStorage,
     crypto: cryptoService,
     system: {
       languageCode: getLocales()[0].languageCode,

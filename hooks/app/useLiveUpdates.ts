@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,26 @@ import { useIsPushConnected } from './useConnection';
 import { useCurrentUser } from './useCurrentUser';
 import { useSessionStore } from './useSessionStore';
 import { useStaffStoreId } from './useStaffStoreId';
+
+/** Data of at most this age at the first connection was loaded by the same start of the app. */
+const STARTUP_DATA_MAX_AGE_MS = 2_000;
+
+/** Messages sent while disconnected are lost, so the queries that depend on them are refetched. */
+function refetchAfterConnect(queryClient: QueryClient, isFirstConnection: boolean): void {
+  const cutoffTime = isFirstConnection ? Date.now() - STARTUP_DATA_MAX_AGE_MS : Infinity;
+  void queryClient.invalidateQueries(
+    { predicate: ({ meta, state }) => Boolean(meta?.topics) && state.dataUpdatedAt < cutoffTime },
+    { cancelRefetch: false },
+  );
+}
+
+/** A disconnect may mean a revoked session or a changed role, which the user's queries reveal. */
+function refetchAfterDisconnect(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries(
+    { predicate: ({ meta }) => Boolean(meta?.topics?.includes('user')) },
+    { cancelRefetch: false },
+  );
+}
 
 /** Keeps the push connection open, and refetches what its messages say has changed. */
 export function useLiveUpdates(): void {
@@ -30,17 +50,12 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!isNetworkConnected) return;
+    let isFirstConnection = true;
     const unsubscribe = push.onConnectionChange((isPushConnected) => {
       connectionStore.setState({ isPushConnected });
-      // Messages sent while disconnected are lost. A disconnect may mean a revoked session or a
-      // changed role, which a request for the user reveals.
-      void queryClient.invalidateQueries(
-        {
-          predicate: ({ meta }) =>
-            isPushConnected ? Boolean(meta?.topics) : Boolean(meta?.topics?.includes('user')),
-        },
-        { cancelRefetch: false },
-      );
+      if (!isPushConnected) return refetchAfterDisconnect(queryClient);
+      refetchAfterConnect(queryClient, isFirstConnection);
+      isFirstConnection = false;
     });
     return () => {
       unsubscribe();

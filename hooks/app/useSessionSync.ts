@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi } from './useApi';
@@ -11,12 +11,16 @@ const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 /** Renews the access token at start and daily, and keeps the stored user equal to the server's. */
 export function useSessionSync(): void {
   const api = useApi();
-  const userId = useCurrentUser().id;
+  const queryClient = useQueryClient();
+  const storedUser = useCurrentUser();
+  const userId = storedUser.id;
   const updateSession = useSessionStore((state) => state.updateSession);
 
   const { data: user } = useQuery({
     queryKey: CURRENT_USER_QUERY_KEY,
     queryFn: api.account.getCurrentUser,
+    // The renewal returns the user too, so a start needs no request for this query.
+    initialData: storedUser,
     meta: { topics: ['user', 'reward'] },
   });
   const { data: renewal } = useQuery({
@@ -28,10 +32,12 @@ export function useSessionSync(): void {
   });
 
   useEffect(() => {
-    if (user) updateSession(userId, { user });
+    updateSession(userId, { user });
   }, [user, userId, updateSession]);
 
   useEffect(() => {
-    if (renewal) updateSession(userId, { accessToken: renewal.accessToken });
-  }, [renewal, userId, updateSession]);
+    if (!renewal) return;
+    updateSession(userId, { accessToken: renewal.accessToken });
+    queryClient.setQueryData(CURRENT_USER_QUERY_KEY, renewal.user);
+  }, [renewal, userId, updateSession, queryClient]);
 }

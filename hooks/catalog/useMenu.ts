@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '@/hooks/app/useApi';
+import { useAppRuntime } from '@/hooks/app/useAppRuntime';
 
 /** All items in display order. `useStoreState` has a store's sold-out items. */
 export function useMenu() {
-  const api = useApi();
+  const { api, catalogPersister } = useAppRuntime();
   return useQuery({
     queryKey: ['menu'],
     queryFn: async () => (await api.catalog.getMenu()).items,
-    meta: { topics: ['menu'], isPersisted: true },
+    persister: catalogPersister,
+    meta: { topics: ['menu'] },
   });
 }

@@ -1,8 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
 import type { ChangeTopic } from '@/lib/device/pushGateway';
@@ -16,7 +17,7 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** A change of any of these topics refetches the query. */
       topics?: ChangeTopic[];
-      /** Keeps the data on disk for offline use. Never set it on codes or staff data. */
+      /** Keeps a member's data on disk for offline use. Never set it on codes or staff data. */
       isPersisted?: boolean;
     };
     mutationMeta: {
@@ -60,6 +61,20 @@ export function invalidateTopics(
   });
 }
 
+/**
+ * A query's `persister` for large public data. Each query has its own entry, which is read on
+ * first use and written only after its own fetch.
+ */
+export function createCatalogPersister(storage: KeyValueStorage, appVersion: string) {
+  return createQueryPersister({
+    storage,
+    buster: appVersion,
+    maxAge: CACHE_LIFETIME_MS,
+    refetchOnRestore: 'always',
+  }).persisterFn;
+}
+
+/** All `isPersisted` queries share one value, which any change in the cache rewrites. */
 export function createPersistOptions(
   storage: KeyValueStorage,
   key: string,

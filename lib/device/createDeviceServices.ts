@@ -9,7 +9,7 @@ import { browserService, linksService } from './browser';
 import { contactsService } from './contacts';
 import { cryptoService } from './crypto';
 import { createBrightnessService, keepAwakeService } from './display';
-import { filesService, sharingService } from './files';
+import { fileCacheService, filesService, sharingService } from './files';
 import { locationService } from './location';
 import { createNotificationsService } from './notifications';
 import { requestPermission } from './permissions';
@@ -33,6 +33,7 @@ export function createDeviceServices(
       removeItem: SecureStore.deleteItemAsync,
     },
     storage: AsyncStorage,
+    fileCache: fileCacheService,
     crypto: cryptoService,
     system: createSystemService(),
     appState: appStateService,

@@ -4,7 +4,27 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { trackSystemUi } from './appState';
-import type { DeviceServices } from './types';
+import type { DeviceServices, KeyValueStorage } from './types';
+
+function getCacheFile(key: string): File {
+  return new File(Paths.cache, key.replace(/\W/g, '_'));
+}
+
+export const fileCacheService: KeyValueStorage = {
+  async getItem(key) {
+    const file = getCacheFile(key);
+    return file.exists ? file.text() : null;
+  },
+  async setItem(key, value) {
+    const file = getCacheFile(key);
+    file.create({ overwrite: true });
+    file.write(value);
+  },
+  async removeItem(key) {
+    const file = getCacheFile(key);
+    if (file.exists) file.delete();
+  },
+};
 
 export const filesService: DeviceServices['files'] = {
   async pickFile(mimeType) {

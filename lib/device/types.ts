@@ -56,6 +56,8 @@ export interface KeyValueStorage {
 export interface DeviceServices {
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
+  /** For large values, since Android cannot read one over 2 MB from `storage`. May be evicted. */
+  fileCache: KeyValueStorage;
   crypto: {
     createUuid(): string;
     /** Resolves with the lowercase hexadecimal SHA-256 digest of `text`. */
@@ -67,6 +69,7 @@ export interface DeviceServices {
     openSettings(): Promise<void>;
     /** Keeps the app's content out of the app switcher's snapshot. */
     protectSnapshot(): Promise<void>;
+    /** Also reports unhandled promise rejections. */
     onUncaughtError(listener: (error: unknown, isFatal?: boolean) => void): Unsubscribe;
   };
   appState: {
