@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Artwork, Button, TextButton, Wordmark } from '@/components/shared';
@@ -11,11 +12,24 @@ interface LockViewProps {
   onUnlock: () => void;
 }
 
+/** Android's back button would otherwise close the screens that are hidden under the lock. */
+function useExitOnBack(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
 export default function LockView({ onUnlock }: LockViewProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const bottomOffset = useBottomOffset();
   const signOut = useSignOut();
+  useExitOnBack();
 
   return (
     <View className="absolute inset-0 justify-between bg-feature">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineStateView, Screen, ScreenHeader } from '@/components/shared';
 import { useIsOnline } from '@/hooks/app/useConnection';
+import { usePreventBackWhilePaying } from '@/hooks/app/useMoneyMutation';
 import type { PaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
 
 import PaymentMethodGate from './PaymentMethodGate';
@@ -26,6 +27,7 @@ export default function PaymentScreen({
 }: PaymentScreenProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  usePreventBackWhilePaying();
   return (
     <Screen
       header={<ScreenHeader title={title} />}

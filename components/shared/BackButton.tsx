@@ -14,12 +14,18 @@ interface BackButtonProps {
 export default function BackButton({ isClose = false, onPress, variant }: BackButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  function goBackOnce() {
+    // A second tap can arrive while the screen is closing, and would close the next one too.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <IconButton
       icon={isClose ? 'x' : 'arrow-left'}
       label={isClose ? t('common.close') : t('common.back')}
       variant={variant}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={onPress ?? goBackOnce}
     />
   );
 }

@@ -1,24 +1,18 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePreventBack } from '@/hooks/shared/usePreventBack';
+
 import ConfirmDialog from './ConfirmDialog';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
-/**
- * Asks before the back button or gesture discards input. Navigation by the app itself with
- * `replace`, `popTo` or `reset` passes.
- */
+/** Asks before the back button or gesture discards input. */
 export default function LeaveGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  usePreventBack(hasUnsavedChanges, setBlockedAction);
 
   function discardChanges() {
     setBlockedAction(null);

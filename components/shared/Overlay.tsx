@@ -13,7 +13,7 @@ import Animated, {
 
 import { DURATIONS, SHEET_SPRING } from '@/constants/motion';
 import { useColorSchemeName } from '@/hooks/shared/useColorTokens';
-import { useOverlayPresence } from '@/hooks/shared/useOverlayQueue';
+import { ParentOverlayLeavingContext, useOverlayPresence } from '@/hooks/shared/useOverlayQueue';
 
 import ColorSchemeScope from './ColorSchemeScope';
 import OverlayScope from './OverlayScope';
@@ -80,7 +80,9 @@ function OverlayBody({
           style={[StyleSheet.absoluteFill, styles.scrimButton]}
         />
         <Animated.View style={[styles.panel, panelStyle]} onAccessibilityEscape={onClose}>
-          <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
+          <ParentOverlayLeavingContext value={isLeaving}>
+            <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
+          </ParentOverlayLeavingContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </OverlayScope>
@@ -90,7 +92,10 @@ function OverlayBody({
 /** The modal layer under `BottomSheet` and `ConfirmDialog`. Its children exist only while shown. */
 export default function Overlay(props: OverlayProps) {
   const scheme = useColorSchemeName();
-  const { isPresented, isLeaving } = useOverlayPresence(props.isOpen, props.isDeferred);
+  const { isPresented, isLeaving, isSuspended } = useOverlayPresence(
+    props.isOpen,
+    props.isDeferred,
+  );
   if (!isPresented) return null;
   return (
     <Modal
@@ -103,7 +108,8 @@ export default function Overlay(props: OverlayProps) {
       {/* A modal is a separate root view, which inherits neither gestures nor CSS variables. */}
       <GestureHandlerRootView>
         <ColorSchemeScope scheme={scheme} className="flex-1 overflow-hidden">
-          <OverlayBody {...props} isLeaving={isLeaving} />
+          {/* The lock removes the content and any nested modal at once; this modal follows. */}
+          {!isSuspended && <OverlayBody {...props} isLeaving={isLeaving} />}
         </ColorSchemeScope>
       </GestureHandlerRootView>
     </Modal>

@@ -87,6 +87,7 @@ export default function PagedList<Item extends { id: string | number }>({
       // The default would keep a new first row above the top edge, out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       refreshControl={layout === 'plain' ? undefined : <RefreshControl {...refreshControlProps} />}
       contentContainerStyle={

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,13 +16,15 @@ import Icon from './Icon';
 const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'bell' } as const;
 
 interface ToastHostProps {
-  /** Over a sheet, the toast is at the top, clear of the sheet's buttons. */
+  /** Over a sheet, the toast is at the top, clear of its buttons; so it is over a keyboard. */
   edge: 'top' | 'bottom';
 }
 
 function ToastView({ toast, edge }: ToastHostProps & { toast: Toast }) {
   const { top } = useSafeAreaInsets();
   const bottom = useTabBarClearance();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isAtTop = edge === 'top' || isKeyboardVisible;
   const shadowStyle = useShadowStyle('floating');
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
@@ -37,9 +40,7 @@ function ToastView({ toast, edge }: ToastHostProps & { toast: Toast }) {
   }, [progress, toast]);
 
   return (
-    <Animated.View
-      style={[styles.toast, edge === 'top' ? { top: top + 12 } : { bottom }, entranceStyle]}
-    >
+    <Animated.View style={[styles.toast, isAtTop ? { top: top + 12 } : { bottom }, entranceStyle]}>
       <View
         role="status"
         className="min-h-12 flex-row items-center gap-2.5 rounded-button bg-inverse px-4 py-3"

@@ -1,5 +1,11 @@
-import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  type UseMutationOptions,
+  useQueryClient,
+} from '@tanstack/react-query';
 
+import { usePreventBack } from '@/hooks/shared/usePreventBack';
 import { hasErrorCode } from '@/lib/api/errors';
 
 import { useUserRuntime } from './useUserRuntime';
@@ -38,4 +44,9 @@ export function useMoneyMutation<Result, Variables = void>({
       mutation.mutate(...parameters);
   };
   return { ...mutation, mutate };
+}
+
+/** Keeps the screen open while a money request runs, so that its result is not missed. */
+export function usePreventBackWhilePaying(): void {
+  usePreventBack(useIsMutating({ mutationKey: MONEY_MUTATION_KEY }) > 0);
 }
