@@ -73,6 +73,16 @@ def test_unanswered_charge_is_cancelled_and_not_credited(top_up, card, gateways)
     )
 
 
+def test_retry_of_an_unanswered_charge_makes_no_second_charge(member, member_client, card, gateways):
+    payment_method = PaymentMethodFactory(user=member, behavior=Behavior.TIMEOUT)
+    body = {"amount": 10_000, "paymentMethodId": payment_method.id}
+    member_client.post(f"/cards/{card.id}/topup", body, key="key")
+
+    response = member_client.post(f"/cards/{card.id}/topup", body, key="key")
+
+    assert (response.json["code"], gateways.payment.count_charges()) == ("PAYMENT_TIMEOUT", 1)
+
+
 def test_scan_cancels_a_charge_whose_task_was_lost(top_up, gateways, run_later_scan):
     with drop_sent_tasks():
         top_up(Behavior.TIMEOUT)

@@ -74,10 +74,15 @@ def test_coupon_keeps_the_terms_that_it_was_issued_with(member, operator_client)
     assert (template.value, coupon.value) == (1_500, 2_000)
 
 
-def test_created_template_is_found_by_name_and_audited(operator_client):
+def test_created_template_is_found_by_name(operator_client):
     template = operator_client.post(TEMPLATES_PATH, TERMS).json
 
     assert operator_client.get(f"{TEMPLATES_PATH}?query=spring").json["items"] == [template]
+
+
+def test_template_creation_is_audited(operator_client):
+    operator_client.post(TEMPLATES_PATH, TERMS)
+
     assert [entry.action for entry in list_rows(AuditEntry)] == ["coupon_template.create"]
 
 
