@@ -28,7 +28,7 @@ function useRefusalAction({ refusal, draft, updateDraft, closeRefusal }: Counter
     updateDraft({ topupAmount: allowedAmount });
   }
 
-  if (hasErrorCode(refusal, 'PREVIOUS_REQUEST_SUCCEEDED'))
+  if (hasErrorCode(refusal, 'PAYMENT_UNCONFIRMED', 'PREVIOUS_REQUEST_SUCCEEDED'))
     return { label: t('counter.history.title'), onPress: openReceipts };
   if (allowedAmount >= getMinTopupAmount(draft)) {
     const label = t('counter.refusal.changeAmount', { amount: formatWon(allowedAmount) });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { rejectWith } from '@/testing/fakeApi';
+import { dropConnection, rejectWith } from '@/testing/fakeApi';
 import { buildMenuItem, buildStoreState, DRINK_OPTIONS } from '@/testing/fixtures/catalog';
 import {
   APP_BARCODE,
@@ -231,6 +231,41 @@ describe('payment', () => {
 
     expect(screen.getByLabelText('받을 금액')).toHaveDisplayValue('5,000');
     expect(screen.getByRole('button', { name: '바코드를 스캔해 주세요' })).toBeOnTheScreen();
+  });
+});
+
+describe('a payment with no answer', () => {
+  async function takeUnansweredPayment() {
+    const app = await renderCounter({ responses: { 'POST /staff/payments': dropConnection } });
+    await scanBarcode();
+    await enterAmount('5000');
+    await pressControl(/결제하기/);
+    return app;
+  }
+
+  test('warns staff against taking the money at the till', async () => {
+    await takeUnansweredPayment();
+
+    expect(screen.getByText(/포스에서 돈을 받거나 돌려주기 전에/)).toBeOnTheScreen();
+  });
+
+  test('is not taken twice when staff try again', async () => {
+    const { api, device } = await takeUnansweredPayment();
+    api.setResponses({
+      'GET /idempotency-keys/{key}': {
+        state: 'completed',
+        operation: 'takeStorePayment',
+        statusCode: 201,
+        body: {},
+      },
+    });
+    await device.setNetworkConnected(true);
+    await pressControl('닫기');
+
+    await pressControl(/결제하기/);
+
+    expect(screen.getByText(/이번 거래는 처리하지 않았어요/)).toBeOnTheScreen();
+    expect(api.getRequests('POST /staff/payments')).toHaveLength(1);
   });
 });
 
