@@ -6,6 +6,7 @@ import AppLockGate from '@/components/app/AppLockGate';
 import SignedInScope from '@/components/app/SignedInScope';
 import { useAppRuntime } from '@/hooks/app/useAppRuntime';
 import { useConnectionMonitor } from '@/hooks/app/useConnectionMonitor';
+import { useSessionRevocation } from '@/hooks/app/useSessionRevocation';
 import { useSessionStore } from '@/hooks/app/useSessionStore';
 import { clearUserStorage } from '@/stores/userStorage';
 
@@ -20,6 +21,7 @@ export default function RootNavigator({ initialState }: RootNavigatorProps) {
   const { services, reportError } = useAppRuntime();
   const user = useSessionStore((state) => state.session?.user);
   useConnectionMonitor();
+  useSessionRevocation();
   useEffect(() => services.system.onUncaughtError(reportError), [services, reportError]);
 
   async function clearStoredData() {

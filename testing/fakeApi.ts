@@ -14,6 +14,7 @@ export interface FakeRequest<R extends Route> {
   query: QueryParams<R>;
   body: RequestBody<R>;
   idempotencyKey?: string;
+  authorization?: string;
 }
 
 type LoggedRequest<R extends Route> = FakeRequest<R> & { requestLine: string };
@@ -64,7 +65,8 @@ export function createFakeApi(initialResponses: FakeResponses) {
     const { response, path } = findResponse(requestLine);
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const idempotencyKey = config.headers['Idempotency-Key'];
-    const request = { path, query: config.params, body, idempotencyKey };
+    const authorization = config.headers.Authorization;
+    const request = { path, query: config.params, body, idempotencyKey, authorization };
     requestLog.push({ ...request, requestLine });
 
     const envelope = { config, headers: {}, statusText: '' };
@@ -81,6 +83,8 @@ export function createFakeApi(initialResponses: FakeResponses) {
   return {
     adapter,
     setResponses: (changes: FakeResponses) => void Object.assign(responses, changes),
+    /** The method and path of every request, oldest first. */
+    listRequestLines: () => requestLog.map(({ requestLine }) => requestLine),
     /** The requests that were sent to `route`, oldest first. */
     getRequests: <R extends Route>(route: R) =>
       requestLog

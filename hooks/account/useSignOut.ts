@@ -1,12 +1,6 @@
-import { useApi } from '@/hooks/app/useApi';
 import { useSessionStore } from '@/hooks/app/useSessionStore';
 
-/** Signs out at once, offline too: the token leaves the phone whether or not the server answers. */
+/** Signs out at once, offline too. `useSessionRevocation` then ends the server's session. */
 export function useSignOut(): () => void {
-  const api = useApi();
-  const endSession = useSessionStore((state) => state.endSession);
-  return () => {
-    api.account.signOut().catch(() => null);
-    endSession();
-  };
+  return useSessionStore((state) => state.signOut);
 }

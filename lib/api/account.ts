@@ -10,7 +10,7 @@ export function createAccountApi(http: HttpClient) {
     verifyCode: (body: RequestBody<'POST /auth/verify'>) =>
       http.request('POST /auth/verify', { body }),
     renewToken: () => http.request('POST /auth/refresh'),
-    signOut: () => http.request('POST /auth/sign-out'),
+    signOut: (accessToken: string) => http.request('POST /auth/sign-out', { accessToken }),
 
     getCurrentUser: () => http.request('GET /me'),
     updateProfile: (body: RequestBody<'PATCH /me'>) => http.request('PATCH /me', { body }),

@@ -31,6 +31,8 @@ interface RequestOptions<R extends Route> {
   /** Sent as multipart form data, by field name, in place of `body`. */
   files?: Record<string, PickedFile>;
   idempotencyKey?: string;
+  /** Replaces the token of the current session. */
+  accessToken?: string;
 }
 
 export function createHttpClient(clientOptions: HttpClientOptions) {
@@ -41,9 +43,11 @@ export function createHttpClient(clientOptions: HttpClientOptions) {
     paramsSerializer: { indexes: null },
   });
 
-  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function sendRequest<Body>(
+    config: AxiosRequestConfig,
+    accessToken = clientOptions.getAccessToken(),
+  ): Promise<Body> {
     if (!clientOptions.isNetworkConnected()) throw createConnectionError(config);
-    const accessToken = clientOptions.getAccessToken();
     const headers = {
       ...config.headers,
       'Accept-Language': clientOptions.getLanguage(),
@@ -64,7 +68,7 @@ export function createHttpClient(clientOptions: HttpClientOptions) {
 
   return {
     request: <R extends Route>(route: R, options: RequestOptions<R> = {}) =>
-      sendRequest<ResponseBody<R>>(buildRequestConfig(route, options)),
+      sendRequest<ResponseBody<R>>(buildRequestConfig(route, options), options.accessToken),
 
     async download<R extends Route>(route: R, options: RequestOptions<R> = {}) {
       const config = buildRequestConfig(route, options);

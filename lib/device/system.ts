@@ -7,6 +7,23 @@ import { Linking, Platform } from 'react-native';
 import { cryptoService } from './crypto';
 import type { DeviceServices } from './types';
 
+declare const global: {
+  HermesInternal?: {
+    enablePromiseRejectionTracker(options: {
+      allRejections: boolean;
+      onUnhandled(id: number, reason: unknown): void;
+    }): void;
+  };
+};
+
+/** React Native tracks rejections only in development, and never through the global handler. */
+function forwardUnhandledRejections(): void {
+  global.HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => ErrorUtils.getGlobalHandler()(reason, false),
+  });
+}
+
 async function readDeviceId(): Promise<string> {
   if (Platform.OS === 'android') return Application.getAndroidId();
   // iOS has no vendor identifier between a restart and the first unlock.
@@ -33,6 +50,7 @@ export function createSystemService(): DeviceServices['system'] {
         listener(error, isFatal);
         defaultHandler(error, isFatal);
       });
+      forwardUnhandledRejections();
       return () => ErrorUtils.setGlobalHandler(defaultHandler);
     },
   };

@@ -89,6 +89,35 @@ test('sign-out revokes the session and erases the cache', async () => {
   expect([...device.storage.items.keys()]).toEqual(['preferences']);
 });
 
+describe('an offline sign-out', () => {
+  async function signOutOffline() {
+    const app = await renderApp({
+      routes: MY_PAGE,
+      isOffline: true,
+      responses: { 'POST /auth/sign-out': () => undefined },
+    });
+    await signOut();
+    await app.restartApp();
+    await app.device.setNetworkConnected(true);
+    await advanceTime(100);
+    return app;
+  }
+
+  test('revokes the session when the connection returns', async () => {
+    const { api } = await signOutOffline();
+
+    expect(api.getRequests('POST /auth/sign-out')).toMatchObject([
+      { authorization: 'Bearer test-token' },
+    ]);
+  });
+
+  test('erases the token once it is revoked', async () => {
+    const { device } = await signOutOffline();
+
+    expect(await device.secureStorage.getItem('session')).not.toContain('test-token');
+  });
+});
+
 test('nothing of a member who signed out with a request in flight is shown to the next', async () => {
   let answerFirstMember: (cards: ResponseBody<'GET /cards'>) => void = () => {};
   const { api, device, restartApp } = await renderApp({

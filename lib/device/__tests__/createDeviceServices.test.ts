@@ -61,3 +61,15 @@ test('an uncaught error reaches the listener and then the default handler', () =
   expect(listener).toHaveBeenCalledWith(error, true);
   expect(defaultHandler).toHaveBeenCalledWith(error, true);
 });
+
+test('an unhandled promise rejection reaches the listener as a non-fatal error', () => {
+  const [enablePromiseRejectionTracker, listener] = [jest.fn(), jest.fn()];
+  const error = new Error('Unhandled');
+  Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+  ErrorUtils.setGlobalHandler(jest.fn());
+  createServices().system.onUncaughtError(listener);
+
+  enablePromiseRejectionTracker.mock.calls[0][0].onUnhandled(1, error);
+
+  expect(listener).toHaveBeenCalledWith(error, false);
+});
