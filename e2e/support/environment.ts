@@ -28,14 +28,11 @@ function buildDatabaseUrl(): string {
   return url.href;
 }
 
+/** Serves the output of `npm run export:preview`. */
 const appServer = {
   name: 'app',
-  command:
-    'expo export --platform web dev && ' +
-    `python3 -m http.server ${DEFAULT_APP_PORT} --bind 127.0.0.1 --directory dev/dist 2>/dev/null`,
+  command: `python3 -m http.server ${DEFAULT_APP_PORT} --bind 127.0.0.1 --directory dev/dist 2>/dev/null`,
   url: APP_URL,
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  timeout: 600_000,
 };
 
 /** Set E2E_MEMORY to test against the in-memory stand-in server. */
