@@ -13,7 +13,7 @@ export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
 function findChromium(): string {
   const directories = (env.PATH ?? '').split(path.delimiter);
-  const executable = ['chromium', 'chromium-browser', 'google-chrome']
+  const executable = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (!executable) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable.');
