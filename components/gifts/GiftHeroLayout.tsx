@@ -9,6 +9,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText, BackButton, Confetti, GradientView, HeaderBar } from '@/components/shared';
 import { GRADIENTS } from '@/constants/colors';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
+import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { CardDesign } from '@/lib/api/cards';
 
 import GiftCardFace from './GiftCardFace';
@@ -43,6 +44,7 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const paddingBottom = useBottomOffset() + 4;
   return (
     <GradientView gradient="feature" className="flex-1" style={{ paddingTop: Math.max(top, 8) }}>
@@ -51,7 +53,9 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
         <BackButton isClose variant="glass" />
       </HeaderBar>
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <View className="grow items-center justify-center gap-2 px-8 pb-12">
+        <View
+          className={`grow items-center justify-center gap-2 px-8 ${isShortScreen ? 'pb-6' : 'pb-12'}`}
+        >
           <Hills />
           {isFestive && <Confetti />}
           <AppText variant="overline" color="featureLabel">
@@ -60,7 +64,7 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
           <AppText variant="heading1" color="white" role="heading" className="text-center">
             {title}
           </AppText>
-          <View className="mt-6 w-full max-w-[320px]">
+          <View className={`w-full max-w-[320px] ${isShortScreen ? 'mt-3' : 'mt-6'}`}>
             {isFestive && (
               <GradientView
                 gradient="reward"

@@ -14,6 +14,8 @@ import AppText from './AppText';
 import Tag from './Tag';
 import Wordmark from './Wordmark';
 
+const SIX_DIGIT_AMOUNT = 100_000;
+
 interface CardFaceProps {
   design: string;
   /** At the top left, after the tag. */
@@ -68,7 +70,7 @@ export default function CardFace({
 }: CardFaceProps) {
   const { t } = useTranslation();
   const shadowStyle = useShadowStyle('cardFace');
-  // On a narrow screen the usual sizes would reach the drawing in the right half.
+  // On a narrow screen, or with six digits, the usual sizes would reach the drawing in the right half.
   const isNarrowScreen = useIsNarrowScreen();
   const radiusClassName = isAttached ? 'rounded-t-card' : 'rounded-card';
   return (
@@ -95,7 +97,7 @@ export default function CardFace({
           {amount !== undefined && (
             <AmountText
               amount={amount}
-              variant={isNarrowScreen ? 'numeralSm' : 'numeralMd'}
+              variant={isNarrowScreen || amount >= SIX_DIGIT_AMOUNT ? 'numeralSm' : 'numeralMd'}
               color="white"
               isAnimated
             />

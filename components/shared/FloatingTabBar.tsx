@@ -5,6 +5,7 @@ import { PAY_BUTTON_RISE, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
 
+import BottomFade from './BottomFade';
 import type { IconName } from './Icon';
 import TabBarItem from './TabBarItem';
 import TabBarPayButton, { type PayAction } from './TabBarPayButton';
@@ -53,19 +54,22 @@ export default function FloatingTabBar({
   const middleIndex = Math.ceil(items.length / 2);
 
   return (
-    // The container includes the raised button: Android ignores touches outside a parent's bounds.
-    <View style={[styles.container, { bottom }]}>
-      <View
-        role="tablist"
-        className="flex-row rounded-panel bg-surface px-1"
-        style={[shadowStyle, { height: TAB_BAR_HEIGHT }]}
-      >
-        {items.slice(0, middleIndex)}
-        {payAction && <View className="flex-1" />}
-        {items.slice(middleIndex)}
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT + PAY_BUTTON_RISE} />
+      {/* This includes the raised button: Android ignores touches outside a parent's bounds. */}
+      <View style={[styles.container, { bottom }]}>
+        <View
+          role="tablist"
+          className="flex-row rounded-panel bg-surface px-1"
+          style={[shadowStyle, { height: TAB_BAR_HEIGHT }]}
+        >
+          {items.slice(0, middleIndex)}
+          {payAction && <View className="flex-1" />}
+          {items.slice(middleIndex)}
+        </View>
+        {payAction && <TabBarPayButton {...payAction} />}
       </View>
-      {payAction && <TabBarPayButton {...payAction} />}
-    </View>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { TONES, type Tone } from '@/constants/tones';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 
 import AppText from './AppText';
 import type { ButtonAction } from './Button';
@@ -26,7 +27,16 @@ export default function InlineNotice({
   className = '',
 }: InlineNoticeProps) {
   const colors = useColorTokens();
+  const isNarrowScreen = useIsNarrowScreen();
   const { background, foreground } = TONES[tone];
+  const actionButton = action && (
+    <TextButton
+      {...action}
+      color={foreground}
+      trailingIcon="chevron-right"
+      className={isNarrowScreen ? '-mb-3 -mt-2 self-start' : '-my-3 max-w-[45%]'}
+    />
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -46,16 +56,10 @@ export default function InlineNotice({
           <AppText variant={title ? 'bodySmall' : 'bodySmallStrong'} color={foreground}>
             {message}
           </AppText>
+          {isNarrowScreen && actionButton}
         </View>
       </View>
-      {action && (
-        <TextButton
-          {...action}
-          color={foreground}
-          trailingIcon="chevron-right"
-          className="-my-3 max-w-[45%]"
-        />
-      )}
+      {!isNarrowScreen && actionButton}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export default function ScreenHeader({
           variant="heading3"
           role="heading"
           numberOfLines={2}
-          className="max-w-[56%] text-center"
+          className={`text-center ${actions ? 'max-w-[56%]' : 'shrink'}`}
         >
           {title}
         </AppText>

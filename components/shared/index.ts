@@ -5,6 +5,7 @@ export { default as Artwork } from './Artwork';
 export { default as Avatar } from './Avatar';
 export { default as BackButton } from './BackButton';
 export { default as Barcode } from './Barcode';
+export { default as BottomFade } from './BottomFade';
 export { default as BottomSheet } from './BottomSheet';
 export { default as BrandHeader } from './BrandHeader';
 export { default as Button } from './Button';

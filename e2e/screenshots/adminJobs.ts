@@ -16,14 +16,10 @@ import {
 import { findStoreId, STAFF_STORE_NAME } from '../support/catalog';
 import { expect } from '../support/fixtures';
 import { captureScreens } from '../support/screenshots';
+import { stubResponse } from '../support/stubs';
 
 async function openCouponEvents(page: Page, items: CouponEvent[], text: string) {
-  await page.route('**/admin/coupon-events', (route) =>
-    route.fulfill({
-      json: { items, nextCursor: null },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  await stubResponse(page, '**/admin/coupon-events', { items, nextCursor: null });
   await openAndWait(page, { name: 'AdminCouponEventList' }, text);
 }
 

@@ -29,6 +29,12 @@ const waitForText = (page: Page, text: string) =>
 const freezeCard = (account: Account, cardId: string) =>
   account.request('POST /cards/{card_id}/freeze', { path: { card_id: cardId } });
 
+const setLongNickname = (account: Account, cardId: string) =>
+  account.request('PATCH /cards/{card_id}', {
+    path: { card_id: cardId },
+    body: { nickname: '출근길에 매일 쓰는 우리 팀 공용 카드' },
+  });
+
 async function enableAutoTopup(account: Account, cardId: string) {
   const { id: paymentMethodId } = await addPaymentMethod(account);
   await account.request('PUT /cards/{card_id}/autotopup', {
@@ -82,6 +88,13 @@ captureScreens('cards', [
     async show(page, t) {
       await openCardScreen(page, 'CardDetail', { prepare: createHistory });
       await waitForText(page, t('cards.history.types.pay'));
+    },
+  },
+  {
+    name: 'card-long-text',
+    async show(page, t) {
+      await openCardScreen(page, 'CardDetail', { balance: 500_000, prepare: setLongNickname });
+      await waitForText(page, t('cards.history.types.topup'));
     },
   },
   { name: 'topup', show: (page, t) => openTopup(page, t) },

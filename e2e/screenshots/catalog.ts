@@ -85,6 +85,13 @@ captureScreens('catalog', [
     },
   },
   {
+    name: 'order-setup',
+    async show(page) {
+      await openRoute(page, { name: 'OrderSetup', params: { isChange: true } });
+      await waitForText(page, STAFF_STORE_NAME);
+    },
+  },
+  {
     name: 'stores-list',
     async show(page, t) {
       await openRoute(page, { name: 'Stores' });

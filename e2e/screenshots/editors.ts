@@ -11,6 +11,7 @@ import { openAdmin, openAndWait, pressButton, scrollToText } from '../support/ad
 import { findMenuItemId, findStoreId, STAFF_STORE_NAME } from '../support/catalog';
 import { chooseFile } from '../support/editors';
 import { captureScreens, type ScreenCapture } from '../support/screenshots';
+import { stubResponse } from '../support/stubs';
 
 const INVALID_REPORT = buildImportReport({
   ignoredColumns: ['비고'],
@@ -20,11 +21,6 @@ const INVALID_REPORT = buildImportReport({
     { rowNumber: 17, column: null, code: 'DUPLICATE_ROW', value: '서울숲점' },
   ],
 });
-
-function stubResponse(page: Page, url: RegExp, json: object) {
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  return page.route(url, (route) => route.fulfill({ json, headers }));
-}
 
 function openForm(page: Page, t: TFunction, route: StackRoute) {
   return openAndWait(page, route, t('common.save'));

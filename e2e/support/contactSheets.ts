@@ -3,6 +3,9 @@ import path from 'node:path';
 
 import type { Browser } from '@playwright/test';
 
+import { COLOR_TOKENS } from '@/constants/colors';
+
+const { border: BACKGROUND_COLOR, text: TEXT_COLOR } = COLOR_TOKENS.light;
 const SHEET_WIDTH = 1700;
 const GAP = 20;
 
@@ -29,7 +32,8 @@ export async function writeContactSheets(browser: Browser, options: ContactSheet
       .slice(index * imagesPerSheet, (index + 1) * imagesPerSheet)
       .map((imagePath) => renderFigure(imagePath, options.imageWidth));
     await page.setContent(`<main style="display:inline-flex;gap:${GAP}px;padding:${GAP}px;
-      background:#E3DACF;color:#211A15;font:bold 15px sans-serif">${figures.join('')}</main>`);
+      background:${BACKGROUND_COLOR};color:${TEXT_COLOR};font:bold 15px sans-serif">
+      ${figures.join('')}</main>`);
     const outputPath = `${options.outputPrefix}-${index + 1}.png`;
     await page.locator('main').screenshot({ path: outputPath, scale: 'css' });
   }

@@ -7,6 +7,7 @@ import { ListRow, Screen, ScreenHeader, showSubmitError, useAppForm } from '@/co
 import { useNicknameField } from '@/hooks/account/useNicknameField';
 import { useUpdateProfile } from '@/hooks/account/useProfile';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import { formatIdentifier } from '@/lib/account/identifiers';
 import { showToast } from '@/stores/toastStore';
 import type { RootScreenProps } from '@/types/navigation';
@@ -19,6 +20,7 @@ const IDENTIFIER_ROWS = [
 export default function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isNarrowScreen = useIsNarrowScreen();
   const update = useUpdateProfile();
   const nicknameField = useNicknameField();
 
@@ -55,7 +57,9 @@ export default function EditProfileScreen({ navigation }: RootScreenProps<'EditP
               icon={icon}
               title={t(`account.identifier.${kind}.label`)}
               subtitle={user[kind] ? formatIdentifier(user[kind]) : t('account.profile.notAdded')}
-              value={user[kind] ? t('account.profile.change') : t('account.profile.add')}
+              value={
+                isNarrowScreen ? undefined : t(`account.profile.${user[kind] ? 'change' : 'add'}`)
+              }
               onPress={() => navigation.navigate('ChangeIdentifier', { kind })}
             />
           ))}

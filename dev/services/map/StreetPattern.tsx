@@ -9,10 +9,18 @@ const BLOCK_SIZE = 64;
 const ROTATION_DEGREES = 14;
 const AVENUE_INTERVAL = 4;
 
-export const PALETTES = {
-  light: { block: '#ECE3D6', park: '#D9E6C8', pond: '#CCD8F3', avenue: '#FFFFFF' },
-  dark: { block: '#2A241F', park: '#2A3324', pond: '#252C48', avenue: '#3D3631' },
-} as const;
+function createPalette(colorScheme: ColorSchemeName) {
+  const colors = COLOR_TOKENS[colorScheme];
+  const isLight = colorScheme === 'light';
+  return {
+    block: isLight ? colors.border : colors.surface,
+    avenue: isLight ? colors.surface : colors.border,
+    park: colors.tintGreen,
+    pond: colors.secondarySoft,
+  };
+}
+
+export const PALETTES = { light: createPalette('light'), dark: createPalette('dark') };
 
 interface StreetPatternProps {
   center: WorldPoint;
