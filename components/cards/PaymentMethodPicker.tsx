@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { BottomSheet, ListRow, RowGroup } from '@/components/shared';
 import type { PaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
@@ -20,11 +19,6 @@ export default function PaymentMethodPicker({ choice, isPlain }: PaymentMethodPi
   const [isOpen, setIsOpen] = useState(false);
   const { paymentMethod } = choice;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <RowGroup isPlain={isPlain}>
@@ -34,7 +28,7 @@ export default function PaymentMethodPicker({ choice, isPlain }: PaymentMethodPi
             tone="secondary"
             title={paymentMethod.label}
             subtitle={formatLastFour(paymentMethod.last4)}
-            onPress={openSheet}
+            onPress={() => setIsOpen(true)}
           />
         ) : (
           <PaymentMethodOptions choice={choice} />

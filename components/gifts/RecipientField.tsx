@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { TextButton, TextField, useBoundField } from '@/components/shared';
 import { formatPhoneNumber } from '@/lib/format';
@@ -25,11 +24,6 @@ export default function RecipientField({ name, onChangeName }: RecipientFieldPro
     onChangeName('');
   }
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectRecipient(recipient: Recipient) {
     onChange(recipient.phoneNumber);
     onChangeName(recipient.name);
@@ -48,7 +42,11 @@ export default function RecipientField({ name, onChangeName }: RecipientFieldPro
         hint={name ? t('gifts.compose.recipientName', { name }) : undefined}
         onChangeText={handleChangeText}
         trailing={
-          <TextButton label={t('gifts.compose.contacts')} icon="book" onPress={openPicker} />
+          <TextButton
+            label={t('gifts.compose.contacts')}
+            icon="book"
+            onPress={() => setIsPickerOpen(true)}
+          />
         }
       />
       <ContactPickerSheet

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import OverlayScrollView from './OverlayScrollView';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -84,9 +85,7 @@ function SheetPanel(props: BottomSheetProps) {
         {isFullHeight ? (
           <View className="flex-1 gap-3 px-5 pt-2">{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View className="gap-3 px-5 pb-1 pt-2">{children}</View>
-          </ScrollView>
+          <OverlayScrollView className="gap-3 px-5 pb-1 pt-2">{children}</OverlayScrollView>
         )}
         {footer ? <View className="gap-2.5 px-5 pt-3">{footer}</View> : null}
       </View>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import Button from './Button';
 import CenteredMessage from './CenteredMessage';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import Overlay from './Overlay';
+import OverlayScrollView from './OverlayScrollView';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -51,17 +52,15 @@ export default function ConfirmDialog({
       placement="center"
     >
       <View className="mx-6 my-14 shrink gap-5 rounded-sheet bg-surface p-5 pt-7">
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-          <View className="gap-4">
-            {icon && (
-              <View className="items-center">
-                <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
-              </View>
-            )}
-            <CenteredMessage title={title} message={message} />
-            {children}
-          </View>
-        </ScrollView>
+        <OverlayScrollView className="gap-4">
+          {icon && (
+            <View className="items-center">
+              <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+            </View>
+          )}
+          <CenteredMessage title={title} message={message} />
+          {children}
+        </OverlayScrollView>
         <View className="flex-row flex-wrap-reverse gap-2">
           <Button
             label={cancelLabel ?? t('common.cancel')}

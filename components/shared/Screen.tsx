@@ -2,14 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { FOCUSED_FIELD_MARGIN } from '@/constants/layout';
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
 import { useRefreshControlProps } from '@/hooks/shared/useRefreshControlProps';
 
 import ScreenFooter from './ScreenFooter';
 import ScreenFrame from './ScreenFrame';
-
-/** Room under the focused field for its error message. */
-const FOCUSED_FIELD_MARGIN = 48;
 
 interface ScreenProps {
   header?: ReactNode;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useFieldBorderStyle } from '@/hooks/shared/useInputStyles';
 
@@ -33,16 +32,11 @@ export default function SelectField<Value extends ChoiceValue>({
   const selectedOption = options.find((option) => option.value === value);
   const text = selectedOption?.label ?? placeholder ?? t('common.select');
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldGroup {...groupProps}>
       <ScalePressable
         aria-label={`${groupProps.label}, ${text}`}
-        onPress={openPicker}
+        onPress={() => setIsOpen(true)}
         className="min-h-14 flex-row items-center gap-2 rounded-field bg-surface px-4 py-2"
         style={borderStyle}
       >

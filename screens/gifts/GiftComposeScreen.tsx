@@ -6,6 +6,7 @@ import { QueryView, Screen, ScreenHeader, Skeleton, SkeletonRows } from '@/compo
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useCards } from '@/hooks/cards/useCards';
 import { useSendGift } from '@/hooks/gifts/useGifts';
+import { usePreventBack } from '@/hooks/shared/usePreventBack';
 import { getStringDetail } from '@/lib/api/errors';
 import { showToast } from '@/stores/toastStore';
 import type { RootScreenProps } from '@/types/navigation';
@@ -18,6 +19,10 @@ export default function GiftComposeScreen({ route, navigation }: RootScreenProps
   const cardId = route.params?.cardId ?? null;
   const openSentGifts = () => navigation.popTo('GiftList', { tab: 'sent' });
 
+  // The screen of a gifted card is not returned to, because that card is now closed.
+  const closeScreen = () => (cardId ? navigation.popToTop() : navigation.goBack());
+  usePreventBack(sending.isSuccess && cardId !== null, closeScreen);
+
   /** An earlier attempt that got no answer may have sent the gift; its link is in the list. */
   function handleError(error: Error) {
     if (getStringDetail(error, 'operation') !== 'sendGift') return;
@@ -26,8 +31,6 @@ export default function GiftComposeScreen({ route, navigation }: RootScreenProps
   }
 
   if (sending.data) {
-    // The screen of a gifted card is not returned to, because that card is now closed.
-    const closeScreen = () => (cardId ? navigation.popToTop() : navigation.goBack());
     return <GiftSentView gift={sending.data} onOpenList={openSentGifts} onClose={closeScreen} />;
   }
   if (cardsQuery.data) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { BottomSheet, ListRow, RowGroup, useBoundField } from '@/components/shared';
 import { describeHours } from '@/lib/catalog/describeHours';
@@ -13,11 +12,6 @@ export default function HoursField() {
   const { t } = useTranslation();
   const { value: weeklyHours, onChange } = useBoundField<WeeklyHours>();
   const [editedWeekday, setEditedWeekday] = useState<Weekday | null>(null);
-
-  function editWeekday(weekday: Weekday) {
-    Keyboard.dismiss();
-    setEditedWeekday(weekday);
-  }
 
   function applyHours(weekday: Weekday, hours: DailyHours | null, isEveryDay: boolean) {
     onChange(isEveryDay ? createWeeklyHours(hours) : { ...weeklyHours, [weekday]: hours });
@@ -32,7 +26,7 @@ export default function HoursField() {
             key={weekday}
             title={t(`catalog.weekday.${weekday}`)}
             value={describeHours(weeklyHours[weekday], t)}
-            onPress={() => editWeekday(weekday)}
+            onPress={() => setEditedWeekday(weekday)}
           />
         ))}
       </RowGroup>
