@@ -40,8 +40,7 @@ def list_barcodes() -> Response:
     items = [describe_card(card_id, barcode) for card_id, barcode in get_live_barcodes().items()]
     if member is not None:
         items += [
-            {"barcode": coupon.barcode, "label": coupon.name}
-            for coupon in list_active_coupons(member.id)
+            {"barcode": coupon.barcode, "label": coupon.name} for coupon in list_active_coupons(member.id)
         ]
     items += [
         describe_card(card.id, card.number + derive_verification_value(card.number))
