@@ -11,6 +11,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Timers of charts and animations would otherwise fire after the test file has ended.
+// Timers of animations would otherwise fire after the test file has ended.
 jest.useFakeTimers();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 3_000 });

@@ -1,19 +1,13 @@
 import { useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 
-import { AppText } from '@/components/shared';
-import { GRADIENTS } from '@/constants/colors';
-import { useColorTokens } from '@/hooks/shared/useColorTokens';
+import { AppText, GradientView } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 
 const WEEK_DAY_COUNT = 7;
 const BAR_WIDTH_RATIO = 0.68;
 const MIN_BAR_HEIGHT = 3;
-/** The library leaves this much space above the tallest bar. */
-const CHART_TOP_PADDING = 10;
-/** Hexadecimal alpha of the bars that are not selected. */
-const MUTED_ALPHA = '38';
+const MAX_BAR_RADIUS = 9;
 
 interface DailyBarChartProps {
   bars: { day: string; value: number }[];
@@ -59,43 +53,22 @@ function Bars({
   isOnFeaturePanel,
   width,
 }: DailyBarChartProps & { width: number }) {
-  const colors = useColorTokens();
-  const slotWidth = width / bars.length;
-  const barWidth = slotWidth * BAR_WIDTH_RATIO;
-  // A day whose refunds exceed its sales is drawn as empty.
+  const barWidth = (width / bars.length) * BAR_WIDTH_RATIO;
   const maxValue = Math.max(1, ...bars.map(({ value }) => value));
-  const minValue = (maxValue * MIN_BAR_HEIGHT) / height;
-  const mutedStyle = {
-    frontColor: (isOnFeaturePanel ? colors.white : colors.secondary) + MUTED_ALPHA,
-  };
-  const [gradientColor, frontColor] = GRADIENTS[isOnFeaturePanel ? 'reward' : 'pay'];
-  return (
-    <View style={{ marginLeft: (slotWidth - barWidth) / 2 }}>
-      <BarChart
-        data={bars.map(({ value }, index) => ({
-          value: Math.max(value, minValue),
-          ...(index === selectedIndex
-            ? { showGradient: true, gradientColor, frontColor }
-            : mutedStyle),
-        }))}
-        width={width}
-        height={height}
-        maxValue={maxValue}
-        barWidth={barWidth}
-        barBorderRadius={Math.min(9, barWidth / 2)}
-        spacing={slotWidth - barWidth}
-        initialSpacing={0}
-        endSpacing={0}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        hideAxesAndRules
-        hideYAxisText
-        disablePress
-        disableScroll
-      />
-    </View>
-  );
+  const mutedClassName = isOnFeaturePanel ? 'bg-white/20' : 'bg-secondary/20';
+  return bars.map(({ day, value }, index) => {
+    const style = {
+      width: barWidth,
+      // A day whose refunds exceed its sales is drawn as empty.
+      height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height),
+      borderRadius: Math.min(MAX_BAR_RADIUS, barWidth / 2),
+    };
+    return index === selectedIndex ? (
+      <GradientView key={day} gradient={isOnFeaturePanel ? 'reward' : 'pay'} style={style} />
+    ) : (
+      <View key={day} className={mutedClassName} style={style} />
+    );
+  });
 }
 
 export default function DailyBarChart(props: DailyBarChartProps) {
@@ -117,7 +90,7 @@ export default function DailyBarChart(props: DailyBarChartProps) {
       onResponderRelease={selectTouchedBar}
     >
       <View className="gap-2" style={{ pointerEvents: 'none' }}>
-        <View className="overflow-hidden" style={{ height: height + CHART_TOP_PADDING }}>
+        <View className="mt-2.5 flex-row items-end justify-around" style={{ height }}>
           {width > 0 && <Bars {...props} width={width} />}
         </View>
         <DayLabels {...props} />
