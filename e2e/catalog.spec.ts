@@ -71,6 +71,7 @@ test('a cart with options survives a restart', async ({ page }) => {
   await page.getByRole('button', { name: '5,500원 담기' }).click();
 
   await page.reload();
+  await page.getByRole('tab', { name: '주문' }).click();
   await page.getByRole('button', { name: `${STAFF_STORE_NAME}에서 주문하기` }).click();
 
   await expect(page.getByRole('button', { name: '장바구니 보기, 1개, 5,500원' })).toBeVisible();
