@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AmountText, AppText, Button, MenuImage, SurfaceCard } from '@/components/shared';
 import { useLineText } from '@/hooks/orders/useLineText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { OrderSummary } from '@/lib/api/orders';
 import { isOrderOpen } from '@/lib/orders/progress';
 
@@ -19,6 +20,7 @@ export default function OrderHistoryCard({ order, onPress, onReorder }: OrderHis
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const title = useLineText().getOrderTitle(order.items);
+  const imageSize = useIsNarrowScreen() ? 48 : 72;
   const [firstLine] = order.items;
   const isOpen = isOrderOpen(order);
   return (
@@ -31,7 +33,7 @@ export default function OrderHistoryCard({ order, onPress, onReorder }: OrderHis
           <OrderStatusTag order={order} />
         </View>
         <View className="flex-row gap-3">
-          <MenuImage imageUrl={firstLine?.thumbnailUrl} tint={firstLine?.tint} size={72} />
+          <MenuImage imageUrl={firstLine?.thumbnailUrl} tint={firstLine?.tint} size={imageSize} />
           <View className="flex-1">
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="bodySmall" color="textMuted">

@@ -5,9 +5,9 @@ import { CONFETTI_COLORS } from '@/constants/colors';
 import ScaleIn from './ScaleIn';
 
 const PIECES = [
-  { left: '26%', top: '2%', angle: -30, length: 12 },
-  { left: '66%', top: '1%', angle: 15, length: 12 },
-  { left: '82%', top: '10%', angle: 0, length: 6 },
+  { left: '22%', top: '2%', angle: -30, length: 12 },
+  { left: '74%', top: '1%', angle: 15, length: 12 },
+  { left: '86%', top: '10%', angle: 0, length: 6 },
   { left: '94%', top: '36%', angle: 45, length: 12 },
   { left: '2%', top: '46%', angle: 0, length: 6 },
   { left: '0%', top: '84%', angle: 10, length: 12 },

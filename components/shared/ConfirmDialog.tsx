@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+
 import Button from './Button';
 import CenteredMessage from './CenteredMessage';
 import type { IconName } from './Icon';
@@ -39,6 +41,7 @@ export default function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const shadowStyle = useShadowStyle('floating');
 
   function closeUnlessLoading() {
     if (!isLoading) onClose();
@@ -51,7 +54,10 @@ export default function ConfirmDialog({
       accessibilityLabel={title}
       placement="center"
     >
-      <View className="mx-6 my-14 shrink gap-5 rounded-sheet bg-surface p-5 pt-7">
+      <View
+        className="mx-4 my-14 shrink gap-5 rounded-sheet bg-surface p-5 pt-7"
+        style={shadowStyle}
+      >
         <OverlayScrollView className="gap-4">
           {icon && (
             <View className="items-center">

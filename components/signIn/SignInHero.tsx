@@ -8,6 +8,8 @@ import { AppText, Artwork, Wordmark } from '@/components/shared';
 const MIN_HEIGHT_FOR_DRINKS = 760;
 /** The height of the drawing's sun and drinks, as a share of its width. */
 const DRINKS_HEIGHT_RATIO = 0.82;
+/** Enlarges the drawing so that only the sky and the top of the sun are in view. */
+const SUNRISE_STYLE = { height: '194%' } as const;
 
 export default function SignInHero() {
   const { t } = useTranslation();
@@ -17,7 +19,11 @@ export default function SignInHero() {
 
   return (
     <View className="grow overflow-hidden bg-primary">
-      <Artwork name="signInBackground" contentPosition={hasRoomForDrinks ? 'bottom' : 'top'} />
+      <Artwork
+        name="signInBackground"
+        contentPosition="bottom"
+        style={!hasRoomForDrinks && SUNRISE_STYLE}
+      />
       <View
         className="grow items-center justify-center gap-1"
         style={{

@@ -32,7 +32,7 @@ const freezeCard = (account: Account, cardId: string) =>
 const setLongNickname = (account: Account, cardId: string) =>
   account.request('PATCH /cards/{card_id}', {
     path: { card_id: cardId },
-    body: { nickname: '출근길에 매일 쓰는 우리 팀 공용 카드' },
+    body: { nickname: '출근길에 매일 쓰는 우리 팀 공용카드' },
   });
 
 async function enableAutoTopup(account: Account, cardId: string) {

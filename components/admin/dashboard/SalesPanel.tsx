@@ -28,7 +28,7 @@ function SalesChange({ dashboard: { totals, previousSalesAmount }, dayCount }: S
         { dayCount, change },
       )}
       icon={percentage < 0 ? 'trending-down' : 'trending-up'}
-      tone={percentage < 0 ? 'neutral' : 'rewardSolid'}
+      tone={percentage < 0 ? 'secondary' : 'rewardSolid'}
     />
   );
 }

@@ -19,11 +19,11 @@ export default function OrderHero({ order }: { order: OrderDetail }) {
     order.mode === 'pickup' && isOrderOpen(order) ? 'pickupNumber' : 'orderNumber';
   return (
     <FeaturePanel imageUrl={order.items[0]?.thumbnailUrl} className="min-h-[220px]">
-      <View className="max-w-[60%] gap-1">
+      <View className="w-[60%] gap-1">
         <AppText variant="heading2" color="white" role="heading" aria-live="polite">
           {t(`orders.progress.headline.${getDisplayStatus(order)}`)}
         </AppText>
-        <AppText variant="bodySmall" color="white">
+        <AppText variant="bodySmall" color="white" className="max-w-[90%]">
           {order.storeName} · {t(`orders.mode.${order.mode}`)}
         </AppText>
       </View>
