@@ -60,10 +60,11 @@ export default function OrderBoardScreen({
     [navigation, newOrderCount],
   );
 
-  const filterOptions = BOARD_FILTERS.map((value) => ({
-    value,
-    label: `${t(`staff.board.filter.${value}`)} ${filterOrders(orders, value).length}`,
-  }));
+  // Until the orders load, a count of 0 would tell staff that nothing is waiting.
+  const filterOptions = BOARD_FILTERS.map((value) => {
+    const name = t(`staff.board.filter.${value}`);
+    return { value, label: query.data ? `${name} ${filterOrders(orders, value).length}` : name };
+  });
 
   return (
     <ScreenFrame header={<BoardHeader />}>
