@@ -10,4 +10,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// With a cold cache, the first test of a worker also waits for Babel to compile the app.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };

@@ -2,7 +2,6 @@ import type { HttpClient } from './httpClient';
 import type { QueryParams, RequestBody, Schema } from './types';
 
 export type Dashboard = Schema<'Dashboard'>;
-type DayFigures = Schema<'DayFigures'>;
 export type MemberSummary = Schema<'MemberSummary'>;
 export type MemberDetail = Schema<'MemberDetail'>;
 export type SupportCard = Schema<'SupportCard'>;
