@@ -56,7 +56,7 @@ export default function AppearanceFields({ form }: { form: EditorForm<MenuItemVa
           icon="camera"
           variant="outline"
           size="pill"
-          className="absolute bottom-2.5 right-2.5"
+          className="absolute right-2.5 top-2.5"
           onPress={() => setIsSheetOpen(true)}
         />
       </View>
