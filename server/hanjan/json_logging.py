@@ -4,7 +4,7 @@ import logging
 from contextvars import ContextVar
 from typing import Any
 
-from pythonjsonlogger.orjson import OrjsonFormatter
+from pythonjsonlogger.json import JsonFormatter
 
 from hanjan.redaction import redact_text
 
@@ -14,7 +14,7 @@ current_request_id: ContextVar[str | None] = ContextVar("current_request_id", de
 FREE_TEXT_FIELDS = ("message", "exception")
 
 
-class RedactingJsonFormatter(OrjsonFormatter):
+class RedactingJsonFormatter(JsonFormatter):
     """Our own messages hold no personal data, but a library's message or exception can."""
 
     def __init__(self) -> None:

@@ -6,7 +6,7 @@ from flask import has_app_context
 from flask_jwt_extended import create_access_token
 
 from hanjan.extensions import db
-from hanjan.services.accounts.sessions import create_session
+from hanjan.services.accounts.sessions import SESSION_LIFETIME, create_session
 
 
 def run_isolated(function, *arguments, **keywords):
@@ -32,7 +32,7 @@ class ApiClient:
     def create_token(self):
         """A token per request stays valid when a test moves the clock."""
         with self.app.app_context():
-            return create_access_token(str(self.session_id))
+            return create_access_token(str(self.session_id), expires_delta=SESSION_LIFETIME)
 
     def send_request(self, method, path, body=None, *, key=None, headers=None, **options):
         """Send a new Idempotency-Key unless `key` is given."""
