@@ -77,6 +77,10 @@ class Order(Sale, kw_only=True):
     user: Mapped[User] = relationship(init=False, viewonly=True)
 
     @property
+    def finished_at(self) -> datetime:
+        return self.closed_at or self.created_at
+
+    @property
     def is_refundable(self) -> bool:
         return self.status in FINISHED_STATUSES and super().is_refundable
 

@@ -55,8 +55,12 @@ class Sale(Entity, kw_only=True):
         return self.id if self.__tablename__ == "store_payments" else None
 
     @property
+    def finished_at(self) -> datetime:
+        return self.created_at
+
+    @property
     def is_refundable(self) -> bool:
-        return self.refunded_at is None and get_current_time() < self.created_at + REFUND_PERIOD
+        return self.refunded_at is None and get_current_time() < self.finished_at + REFUND_PERIOD
 
 
 def define_sale_constraints() -> tuple[CheckConstraint, ...]:

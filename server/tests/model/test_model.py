@@ -13,11 +13,7 @@ from tests.model.sale_rules import SaleRules
 STEP_COUNT = int(os.environ.get("MODEL_STEPS", "1500"))
 FIRST_SEED = int(os.environ.get("MODEL_SEED", "1"))
 BATCH_SETTINGS = settings(
-    max_examples=min(200, STEP_COUNT // 60),
-    stateful_step_count=80,
-    deadline=None,
-    database=None,
-    suppress_health_check=HealthCheck,
+    stateful_step_count=80, deadline=None, database=None, suppress_health_check=HealthCheck
 )
 
 
@@ -37,7 +33,9 @@ class ChainMachine(SaleRules, GiftRules, PayoutRules):
 def test_server_agrees_with_the_model():
     batch_seed = FIRST_SEED
     while BaseMachine.step_count < STEP_COUNT:
-        run_state_machine_as_test(seed(batch_seed)(lambda: ChainMachine()), settings=BATCH_SETTINGS)
+        run_count = min(200, 1 + (STEP_COUNT - BaseMachine.step_count) // 60)
+        batch_settings = settings(BATCH_SETTINGS, max_examples=run_count)
+        run_state_machine_as_test(seed(batch_seed)(lambda: ChainMachine()), settings=batch_settings)
         batch_seed += 1
     print(f"{BaseMachine.step_count} steps, seeds {FIRST_SEED} to {batch_seed - 1}")
     print(f"Accepted requests: {dict(BaseMachine.accepted_counts.most_common())}")

@@ -176,3 +176,12 @@ def test_order_finished_by_its_timeout_earns(app, orders, board, member):
     run_timeout_scan(app, timedelta(hours=3))
 
     assert member.stamp_count == 2
+
+
+def test_refund_period_starts_when_the_order_finishes(app, orders, board):
+    order = orders.place_order()
+    board.advance_order(order, "accepted", "ready")
+    run_timeout_scan(app, timedelta(hours=4))
+
+    with time_machine.travel(get_current_time() + timedelta(days=7, hours=1)):
+        assert board.refund_order(order).status_code == 200
