@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, View } from 'react-native';
+import { ActivityIndicator, FlatList, RefreshControl, View } from 'react-native';
 
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
@@ -11,6 +10,8 @@ import ErrorNotice from './ErrorNotice';
 import GroupedRow from './GroupedRow';
 import QueryView, { type QueryState } from './QueryView';
 import StaleDataNotice from './StaleDataNotice';
+
+const MOUNTED_VIEWPORT_COUNT = 7;
 
 /** A query whose data is the flat item array. A query that is not paged lacks the page fields. */
 interface ListQueryState<Item> extends QueryState<readonly Item[]> {
@@ -79,13 +80,12 @@ export default function PagedList<Item extends { id: string | number }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => String(item.id)}
       renderItem={renderRow}
       onEndReached={loadNextPage}
-      // The default would keep a new first row above the top edge, out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}

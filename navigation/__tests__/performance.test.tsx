@@ -10,14 +10,6 @@ import { buildHome } from '@/testing/fixtures/home';
 import { buildUser } from '@/testing/fixtures/users';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
-// Jest lays nothing out, and FlashList mounts every row while their heights are 0.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
-
 const CACHE_WRITE_DELAY_MS = 2_000;
 const MAX_MOUNTED_ROW_COUNT = 50;
 const ITEM_WITH_IMAGES = buildMenuItem({

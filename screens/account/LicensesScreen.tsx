@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
 import {
@@ -20,7 +20,7 @@ export default function LicensesScreen() {
 
   return (
     <ScreenFrame header={<ScreenHeader title={t('account.settings.licenses')} />}>
-      <FlashList
+      <FlatList
         data={licenses}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (
