@@ -6,9 +6,10 @@ import secrets
 from typing import IO
 from uuid import UUID
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from sqlalchemy import delete, select
 
+from hanjan.errors.base import ApplicationError
 from hanjan.errors.common import NotFoundError
 from hanjan.errors.images import ImageTooLargeError, UnsupportedImageError
 from hanjan.extensions import db
@@ -43,7 +44,10 @@ def normalize_image(upload: IO[bytes], max_side_pixels: int) -> bytes:
         image = _decode_image(content, max_side_pixels)
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_bytes=MAX_IMAGE_BYTES, max_pixel_count=MAX_PIXEL_COUNT) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except ApplicationError:
+        raise
+    except Exception as error:
+        # Pillow has no error class for a damaged file: it raises whatever its parser does.
         raise UnsupportedImageError from error
     encoded_image = io.BytesIO()
     image.save(encoded_image, "WEBP", quality=85)
@@ -83,8 +87,11 @@ def _decode_image(content: bytes, max_side_pixels: int) -> Image.Image:
             raise ImageTooLargeError(max_bytes=MAX_IMAGE_BYTES, max_pixel_count=MAX_PIXEL_COUNT)
         # Lets the JPEG decoder skip the detail that the thumbnail would drop.
         source.draft(None, size_limit)
-        ImageOps.exif_transpose(source, in_place=True)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
         image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     image.thumbnail(size_limit)
+    # `exif_transpose` rewrites any other EXIF tags, and fails on those that a camera has mistyped.
     image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image

@@ -60,6 +60,15 @@ def test_jpeg_with_orientation_6_is_stored_upright(store_and_open):
     assert stored_image.getpixel((10, 5))[0] > 200
 
 
+def test_photo_with_a_mistyped_exif_tag_is_stored_upright(store_and_open):
+    exif = create_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Make] = "Camera maker"
+    make_tag, resolution_tag = (tag.to_bytes(2) for tag in (ExifTags.Base.Make, ExifTags.Base.XResolution))
+    mistyped_exif = exif.tobytes().replace(make_tag, resolution_tag)
+
+    assert store_and_open(encode_image(Image.new("RGB", (40, 20)), exif=mistyped_exif)).size == (20, 40)
+
+
 def test_metadata_is_removed(store_and_open):
     exif = create_exif(ExifTags.Base.Model, "Camera model")
 
