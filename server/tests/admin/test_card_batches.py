@@ -2,7 +2,9 @@ import re
 from unittest.mock import patch
 
 import pytest
+from sqlalchemy import select
 
+from hanjan.extensions import db
 from hanjan.models.audit_log import AuditEntry
 from hanjan.models.card_batches import CardBatch
 from hanjan.models.cards import Card, CardStatus
@@ -115,6 +117,20 @@ def test_each_export_enters_the_audit_log(operator_client, batch_id):
     export_batch(operator_client, batch_id)
 
     assert count_rows(AuditEntry, action="card_batch.export") == 2
+
+
+def test_export_holds_the_lock_that_a_confirmation_waits_for(operator_client, batch_id):
+    unlocked_ids = []
+
+    def record_unlocked_ids(_sheet):
+        with db.engine.connect() as connection:
+            unlocked_ids.extend(connection.scalars(select(CardBatch.id).with_for_update(skip_locked=True)))
+        return b""
+
+    with patch.object(printing, "write_workbook", record_unlocked_ids):
+        response = export_batch(operator_client, batch_id)
+
+    assert (response.status_code, unlocked_ids) == (200, [])
 
 
 def test_export_is_not_cached(operator_client, batch_id):

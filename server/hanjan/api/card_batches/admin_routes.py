@@ -40,7 +40,10 @@ def create_card_batch(request: printing.CardBatchRequest) -> CardBatch:
 @document_workbook_response(blueprint)
 def export_card_batch(batch_id: UUID) -> Response:
     """Download the numbers, PINs and barcodes for the printer. Each download enters the audit log."""
-    content = printing.export_card_batch(get_current_user().id, batch_id)
+    actor_id = get_current_user().id
+    # This GET locks and writes, so it replaces the request's autocommit session with an ordinary one.
+    db.session.remove()
+    content = printing.export_card_batch(actor_id, batch_id)
     db.session.commit()
     return send_workbook(content, f"cards-{batch_id}.xlsx")
 
