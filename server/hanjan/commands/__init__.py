@@ -1,10 +1,11 @@
-"""`flask` commands. Each module defines one, as `command`."""
+"""`flask` commands."""
 
 from flask import Flask
 
-from hanjan.discovery import import_submodules
+from hanjan.commands.audit_ledger import audit_ledger
+from hanjan.commands.create_operator import create_operator
 
 
 def init_commands(app: Flask) -> None:
-    for module in import_submodules(__name__):
-        app.cli.add_command(module.command)
+    app.cli.add_command(audit_ledger)
+    app.cli.add_command(create_operator)

@@ -18,6 +18,3 @@ def audit_ledger() -> None:
         failure_count += bool(violations)
     if failure_count:
         raise click.ClickException(f"{failure_count} of {len(INVARIANTS)} invariants failed.")
-
-
-command = audit_ledger

@@ -37,6 +37,3 @@ def parse_argument(field: Text, value: str, argument_name: str) -> str:
         return field.deserialize(value)
     except ValidationError as error:
         raise click.BadParameter(" ".join(map(str, error.messages)), param_hint=argument_name) from error
-
-
-command = create_operator
