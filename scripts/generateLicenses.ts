@@ -4,7 +4,11 @@ import path from 'node:path';
 
 import { dependencies } from '../package.json';
 
-const FONT_NAMES = ['Epilogue', 'Pretendard'];
+const ASSETS = [
+  { id: 'Epilogue', license: 'OFL-1.1', textPath: 'assets/fonts/Epilogue-LICENSE.txt' },
+  { id: 'Pretendard', license: 'OFL-1.1', textPath: 'assets/fonts/Pretendard-LICENSE.txt' },
+  { id: 'Mapbox logo', license: 'BSD-3-Clause', textPath: 'assets/map/Mapbox-LICENSE.txt' },
+];
 
 function describePackage(name: string) {
   const directory = path.join('node_modules', name);
@@ -16,13 +20,9 @@ function describePackage(name: string) {
   return { id: name, license, text };
 }
 
-function describeFont(name: string) {
-  const text = readFileSync(`assets/fonts/${name}-LICENSE.txt`, 'utf8').trim();
-  return { id: name, license: 'OFL-1.1', text };
+function describeAsset({ id, license, textPath }: (typeof ASSETS)[number]) {
+  return { id, license, text: readFileSync(textPath, 'utf8').trim() };
 }
 
-const licenses = [
-  ...FONT_NAMES.map(describeFont),
-  ...Object.keys(dependencies).map(describePackage),
-];
+const licenses = [...ASSETS.map(describeAsset), ...Object.keys(dependencies).map(describePackage)];
 writeFileSync('assets/licenses.json', `${JSON.stringify(licenses, null, 2)}\n`);
