@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import FieldRow from '@/components/editors/FieldRow';
 import { FieldGroup, FilterPill, TextField, useBoundField } from '@/components/shared';
 import {
   findPreset,
@@ -19,7 +20,7 @@ export default function PeriodField() {
       <View
         role="radiogroup"
         aria-label={t('admin.period.label')}
-        className="flex-row flex-wrap gap-2"
+        className="mb-3.5 flex-row flex-wrap gap-2"
       >
         {PERIOD_PRESETS.map((preset) => (
           <FilterPill
@@ -30,7 +31,7 @@ export default function PeriodField() {
           />
         ))}
       </View>
-      <View className="mt-2 flex-row gap-2">
+      <FieldRow>
         {(['startDate', 'endDate'] as const).map((name) => (
           <TextField
             key={name}
@@ -39,10 +40,9 @@ export default function PeriodField() {
             onChangeText={(text) => onChange({ ...period, [name]: formatTypedDate(text) })}
             placeholder="YYYY-MM-DD"
             inputMode="numeric"
-            className="flex-1"
           />
         ))}
-      </View>
+      </FieldRow>
     </FieldGroup>
   );
 }

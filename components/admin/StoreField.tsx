@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,14 +20,23 @@ import { createTextMatcher } from '@/lib/catalog/search';
 interface StoreListProps {
   selectedId: string | null;
   onSelect: (storeId: string) => void;
+  onCreate: () => void;
 }
 
-function SearchableStoreList({ selectedId, onSelect }: StoreListProps) {
+function SearchableStoreList({ selectedId, onSelect, onCreate }: StoreListProps) {
   const { t } = useTranslation();
   const storesQuery = useStores();
   const [text, setText] = useState('');
   const isMatch = createTextMatcher(text);
   const stores = storesQuery.data?.filter(({ name, address }) => isMatch(name, address));
+  const emptyState =
+    storesQuery.data?.length === 0
+      ? {
+          title: t('editors.stores.empty'),
+          message: t('admin.store.emptyMessage'),
+          action: { label: t('editors.stores.create'), onPress: onCreate },
+        }
+      : { title: t('admin.store.notFound'), message: t('admin.store.notFoundMessage') };
   return (
     <>
       <SearchBox
@@ -46,7 +56,7 @@ function SearchableStoreList({ selectedId, onSelect }: StoreListProps) {
             onSelect={() => onSelect(id)}
           />
         )}
-        empty={<EmptyStateView icon="map-pin" title={t('admin.store.notFound')} />}
+        empty={<EmptyStateView icon="map-pin" {...emptyState} />}
       />
     </>
   );
@@ -55,6 +65,7 @@ function SearchableStoreList({ selectedId, onSelect }: StoreListProps) {
 /** A form field for a store's id. With `isOptional`, null stands for all stores. */
 export default function StoreField({ isOptional = false }: { isOptional?: boolean }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { value, onChange, error } = useBoundField<string | null>();
   const [isOpen, setIsOpen] = useState(false);
   const store = useStores().data?.find(({ id }) => id === value);
@@ -63,6 +74,11 @@ export default function StoreField({ isOptional = false }: { isOptional?: boolea
   function selectStore(storeId: string | null) {
     setIsOpen(false);
     onChange(storeId);
+  }
+
+  function openStoreForm() {
+    setIsOpen(false);
+    navigation.navigate('AdminStoreForm', {});
   }
 
   return (
@@ -87,7 +103,7 @@ export default function StoreField({ isOptional = false }: { isOptional?: boolea
           )
         }
       >
-        <SearchableStoreList selectedId={value} onSelect={selectStore} />
+        <SearchableStoreList selectedId={value} onSelect={selectStore} onCreate={openStoreForm} />
       </BottomSheet>
     </FieldGroup>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import SearchHeader from '@/components/admin/SearchHeader';
 import {
+  type ButtonAction,
   EmptyStateView,
   FilterPill,
   IconButton,
@@ -22,6 +23,8 @@ interface RecordListProps<Item extends { id: string }> {
   layout?: 'grouped' | 'cards';
   /** A button at the end of the archive filter's row. */
   filterAccessory?: ReactNode;
+  /** A second way to add records, offered while there are none. */
+  importAction?: ButtonAction;
   onCreate: () => void;
 }
 
@@ -53,8 +56,9 @@ function ArchiveFilter({
 function NoRecordsView({
   resource,
   filterState: { filter },
+  importAction,
   onCreate,
-}: Pick<RecordListProps<never>, 'resource' | 'filterState' | 'onCreate'>) {
+}: Pick<RecordListProps<never>, 'resource' | 'filterState' | 'importAction' | 'onCreate'>) {
   const { t } = useTranslation();
   if (filter.query)
     return (
@@ -77,6 +81,7 @@ function NoRecordsView({
       title={t(`editors.${resource}.empty`)}
       message={t(`editors.${resource}.emptyMessage`)}
       action={{ label: t(`editors.${resource}.create`), icon: 'plus', onPress: onCreate }}
+      secondaryAction={importAction}
     />
   );
 }
@@ -86,6 +91,7 @@ export default function RecordList<Item extends { id: string }>({
   resource,
   filterState,
   filterAccessory,
+  importAction,
   onCreate,
   ...listProps
 }: RecordListProps<Item>) {
@@ -109,7 +115,14 @@ export default function RecordList<Item extends { id: string }>({
       )}
       <PagedList
         {...listProps}
-        empty={<NoRecordsView resource={resource} filterState={filterState} onCreate={onCreate} />}
+        empty={
+          <NoRecordsView
+            resource={resource}
+            filterState={filterState}
+            importAction={importAction}
+            onCreate={onCreate}
+          />
+        }
       />
     </ScreenFrame>
   );

@@ -3,8 +3,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoundNumberField, BoundTextField } from '@/components/shared/form/boundFields';
-import { useRequiredTextField } from '@/hooks/admin/useRequiredTextField';
 import { parseClockTime } from '@/lib/editors/clockTime';
+import { countCharacters } from '@/lib/format';
 
 import type { EditorForm } from './useEditorForm';
 
@@ -12,6 +12,12 @@ import type { EditorForm } from './useEditorForm';
 interface FieldReference<Values, Value> {
   form: EditorForm<Values>;
   name: NoInfer<DeepKeys<Values> & DeepKeysOfType<Values, Value>>;
+}
+
+/** A field's entry in `REQUEST_LIMITS`. */
+interface Limits {
+  min: number;
+  max: number;
 }
 
 type TextInputProps = ComponentProps<typeof BoundTextField>;
@@ -38,45 +44,41 @@ function ValidatedField<Values, Value>({
 }
 
 interface EditorTextFieldProps<Values> extends FieldReference<Values, string>, TextInputProps {
-  characterLimit: number;
-  isOptional?: boolean;
+  /** In characters. A `min` of 0 makes the field optional. */
+  limits: Limits;
 }
 
 export function EditorTextField<Values>({
   form,
   name,
-  characterLimit,
-  isOptional = false,
+  limits: { min, max },
   ...inputProps
 }: EditorTextFieldProps<Values>) {
-  const { validators } = useRequiredTextField(inputProps.label, characterLimit);
+  const { t } = useTranslation();
 
   function validateText(value: string) {
-    return isOptional && value.trim() === '' ? undefined : validators.onSubmit({ value });
+    const length = countCharacters(value.trim());
+    if (length < min) return t('admin.form.required');
+    return length > max ? t('admin.form.tooLong', { characterLimit: max }) : undefined;
   }
 
   return (
     <ValidatedField form={form} name={name} validateValue={validateText}>
-      <BoundTextField
-        characterLimit={inputProps.multiline ? characterLimit : undefined}
-        {...inputProps}
-      />
+      <BoundTextField characterLimit={inputProps.multiline ? max : undefined} {...inputProps} />
     </ValidatedField>
   );
 }
 
 interface EditorNumberFieldProps<Values>
   extends FieldReference<Values, number | null>, ComponentProps<typeof BoundNumberField> {
-  min?: number;
-  max: number;
+  limits: Limits;
   isOptional?: boolean;
 }
 
 export function EditorNumberField<Values>({
   form,
   name,
-  min = 0,
-  max,
+  limits: { min, max },
   isOptional = false,
   ...inputProps
 }: EditorNumberFieldProps<Values>) {

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/app/useApi';
+import { useStores } from '@/hooks/catalog/useStores';
 import { useIsScreenFocused } from '@/hooks/shared/useIsScreenFocused';
 import type { AuditFilter, SettlementQuery } from '@/lib/api/admin';
 import { createKeysetOptions } from '@/lib/api/pagination';
@@ -32,12 +33,13 @@ export function useTopStores(dayCount: number) {
 export function useExportSettlement() {
   const api = useApi();
   const shareWorkbook = useShareWorkbook();
+  const stores = useStores().data;
   return useMutation({
-    mutationFn: async (query: SettlementQuery) =>
-      shareWorkbook(
-        `settlement-${query.startDate}-${query.endDate}`,
-        await api.admin.exportSettlement(query),
-      ),
+    async mutationFn(query: SettlementQuery) {
+      const storeName = stores?.find(({ id }) => id === query.storeId)?.name;
+      const nameParts = ['settlement', query.startDate, query.endDate, storeName].filter(Boolean);
+      await shareWorkbook(nameParts.join('-'), await api.admin.exportSettlement(query));
+    },
   });
 }
 

@@ -28,7 +28,7 @@ export function useWorkbookImport(onImported: (report: StoreImportReport) => voi
   }
 
   async function pickWorkbook() {
-    const file = await files.pickFile(WORKBOOK_MIME_TYPE);
+    const file = await files.pickFile(WORKBOOK_MIME_TYPE).catch(setError);
     if (file) await loadPreview(file);
   }
 

@@ -38,8 +38,8 @@ const ENUM_KEY_PREFIXES: Record<string, string | undefined> = {
   design: 'cards.designs',
   allergens: 'catalog.allergen',
   badge: 'common.badge',
-  kind: 'admin.audit.kinds',
-  tint: 'admin.audit.tints',
+  kind: 'admin.kinds',
+  tint: 'admin.tints',
 };
 
 function isRecord(value: unknown): value is Record<string, unknown> {
@@ -101,7 +101,7 @@ function describeChange(
   // A stored image's file name means nothing to a reader.
   const isImage = name === 'imageName';
   return {
-    label: t(`admin.audit.fields.${name}`, t('admin.audit.otherField')),
+    label: t(`admin.fields.${name}`, t('admin.audit.otherField')),
     value: describeValue(name, isImage && value ? t('admin.audit.newImage') : value, context),
     oldValue: isUpdate
       ? describeValue(name, isImage && oldValue ? t('admin.audit.oldImage') : oldValue, context)

@@ -1,8 +1,6 @@
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { NEIGHBOURHOOD_ZOOM } from '@/lib/catalog/storeLists';
 import type { Coordinates } from '@/lib/device/types';
-
-/** Korea's bounds, which also catch a latitude and a longitude that were swapped. */
-export const COORDINATE_RANGES = { lat: { min: 33, max: 39 }, lng: { min: 124, max: 132 } };
 
 /** What 100 points of the map cover at zoom 0, at Korea's latitude. Each level halves it. */
 const ZOOM_0_RADIUS_M = 6_250_000;
@@ -14,7 +12,7 @@ export type CoordinateTexts = Record<CoordinateAxis, string>;
 export function parseCoordinate(text: string, axis: CoordinateAxis): number | null {
   // Some keypads have a decimal comma.
   const degrees = Number(text.normalize('NFKC').replace(',', '.'));
-  const { min, max } = COORDINATE_RANGES[axis];
+  const { min, max } = REQUEST_LIMITS.StoreRequest[axis];
   return degrees >= min && degrees <= max ? degrees : null;
 }
 

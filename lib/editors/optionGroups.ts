@@ -2,9 +2,6 @@ import type { Schema } from '@/lib/api/types';
 import type { OptionGroup } from '@/lib/catalog/types';
 import type { MenuImageValues, OptionChoiceValues, OptionGroupValues } from '@/types/optionValues';
 
-export const MAX_GROUP_COUNT = 8;
-export const MIN_CHOICE_COUNT = 2;
-export const MAX_CHOICE_COUNT = 12;
 export const OPTION_CONTROLS = ['chips', 'segments', 'stepper'] as const;
 export const NO_IMAGE: MenuImageValues = { imageName: null, imageUrl: null, thumbnailUrl: null };
 

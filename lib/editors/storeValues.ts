@@ -1,11 +1,12 @@
 import type { AdminStore, StoreRequest } from '@/lib/api/editors';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { type DailyHours, isAllDay } from '@/lib/catalog/hours';
 
 import { parseClockTime } from './clockTime';
 import { type CoordinateTexts, parsePoint } from './coordinates';
 
-export const DELIVERY_RADIUS_RANGE = { min: 100, max: 20_000 };
-export const PREPARATION_SECONDS_RANGE = { min: 10, max: 1_800 };
+/** For a store that delivers. The request's minimum is 0, which means no delivery. */
+export const DELIVERY_RADIUS_LIMITS = { ...REQUEST_LIMITS.StoreRequest.deliveryRadiusM, min: 100 };
 export const HOURS_MODES = ['timed', 'allDay', 'closed'] as const;
 
 const DEFAULT_HOURS = { open: '07:00', close: '22:00' };

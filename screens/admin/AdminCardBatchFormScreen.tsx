@@ -1,17 +1,16 @@
-import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RequestDialog from '@/components/admin/RequestDialog';
 import CardDesignChooser from '@/components/cards/CardDesignChooser';
-import { FieldGroup, Screen, ScreenHeader, useAppForm } from '@/components/shared';
+import { EditorNumberField, EditorTextField } from '@/components/editors/editorFields';
+import { FieldGroup, Screen, ScreenHeader } from '@/components/shared';
 import { useCreateCardBatch } from '@/hooks/admin/useCardBatches';
-import { useRequiredTextField } from '@/hooks/admin/useRequiredTextField';
+import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import type { CardDesign } from '@/lib/api/cards';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { RootScreenProps } from '@/types/navigation';
 
-const MAX_NAME_LENGTH = 40;
-const MAX_CARD_COUNT = 5000;
+const LIMITS = REQUEST_LIMITS.CardBatchRequest;
 
 interface CardBatchValues {
   name: string;
@@ -26,12 +25,8 @@ export default function AdminCardBatchFormScreen({
 }: RootScreenProps<'AdminCardBatchForm'>) {
   const { t } = useTranslation();
   const createBatch = useCreateCardBatch();
-  const nameField = useRequiredTextField(t('admin.batches.name'), MAX_NAME_LENGTH);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const form = useAppForm({ defaultValues: DEFAULT_VALUES, onSubmit: () => setIsConfirming(true) });
-  const values = useStore(form.store, (state) => state.values);
+  const { form, values, dialogProps } = useConfirmedForm(DEFAULT_VALUES);
   const cardCount = values.cardCount ?? 0;
-  const countRange = t('admin.batches.countRange', { max: MAX_CARD_COUNT });
   return (
     <form.AppForm>
       <Screen
@@ -39,28 +34,21 @@ export default function AdminCardBatchFormScreen({
         footer={<form.SubmitButton label={t('admin.batches.submit')} />}
         className="gap-5"
       >
-        <form.AppField name="name" validators={nameField.validators}>
-          {(field) => (
-            <field.TextField
-              {...nameField.inputProps}
-              placeholder={t('admin.batches.nameExample')}
-            />
-          )}
-        </form.AppField>
-        <form.AppField
+        <EditorTextField
+          form={form}
+          name="name"
+          label={t('admin.batches.name')}
+          placeholder={t('admin.batches.nameExample')}
+          limits={LIMITS.name}
+        />
+        <EditorNumberField
+          form={form}
           name="cardCount"
-          validators={{
-            onSubmit: ({ value }) => (value && value <= MAX_CARD_COUNT ? undefined : countRange),
-          }}
-        >
-          {(field) => (
-            <field.NumberField
-              label={t('admin.batches.count')}
-              hint={countRange}
-              suffix={t('admin.units.cards')}
-            />
-          )}
-        </form.AppField>
+          label={t('admin.batches.count')}
+          hint={t('admin.batches.countRange', LIMITS.cardCount)}
+          suffix={t('admin.units.cards')}
+          limits={LIMITS.cardCount}
+        />
         <FieldGroup label={t('cards.designLabel')}>
           <CardDesignChooser
             value={values.design}
@@ -70,8 +58,7 @@ export default function AdminCardBatchFormScreen({
       </Screen>
       <form.LeaveGuard />
       <RequestDialog
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...dialogProps}
         icon="credit-card"
         title={t('admin.batches.question', { count: cardCount })}
         message={t('admin.batches.message')}

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AudienceSize from '@/components/admin/issuing/AudienceSize';
 import CouponEventDialog from '@/components/admin/issuing/CouponEventDialog';
 import TemplateField from '@/components/admin/issuing/TemplateField';
 import QueryScreen from '@/components/cards/QueryScreen';
-import { ListRow, RowGroup, Screen, ScreenHeader, useAppForm } from '@/components/shared';
+import { ListRow, RowGroup, Screen, ScreenHeader } from '@/components/shared';
+import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useIssuableTemplates } from '@/hooks/admin/useCouponEvents';
+import { LEVELS } from '@/lib/account/levels';
 import type { CouponEvent, Level } from '@/lib/api/admin';
 import type { Schema } from '@/lib/api/types';
 import type { RootScreenProps } from '@/types/navigation';
 import type { NamedReference } from '@/types/navigation/admin';
 
 const AUDIENCES = ['member', 'level', 'all'] as const;
-const LEVELS = ['BASIC', 'GOLD', 'VIP'] as const;
 
 interface CouponEventValues {
   templateId: string;
@@ -48,9 +47,8 @@ function CouponEventForm({
   member?: NamedReference;
 }) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const form = useAppForm({ defaultValues: DEFAULT_VALUES, onSubmit: () => setIsConfirming(true) });
-  const { templateId, audience, level } = useStore(form.store, (state) => state.values);
+  const { form, values, dialogProps } = useConfirmedForm(DEFAULT_VALUES);
+  const { templateId, audience, level } = values;
   const template = templates.find(({ id }) => id === templateId);
   const audienceLevel = audience === 'level' ? level : undefined;
   return (
@@ -102,8 +100,7 @@ function CouponEventForm({
       </Screen>
       {template && (
         <CouponEventDialog
-          isOpen={isConfirming}
-          onClose={() => setIsConfirming(false)}
+          {...dialogProps}
           template={template}
           audience={audience}
           level={audienceLevel}

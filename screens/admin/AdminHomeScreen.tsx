@@ -3,62 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AdminMenu from '@/components/admin/dashboard/AdminMenu';
+import PeriodButton from '@/components/admin/dashboard/PeriodButton';
 import SalesPanel from '@/components/admin/dashboard/SalesPanel';
+import SetupChecklist from '@/components/admin/dashboard/SetupChecklist';
 import FigureTiles from '@/components/admin/FigureTiles';
-import {
-  Button,
-  OptionPickerSheet,
-  QueryView,
-  Screen,
-  Skeleton,
-  TabHeader,
-} from '@/components/shared';
-import { useRecentDaysLabel } from '@/hooks/admin/useRecentDaysLabel';
+import { QueryView, Screen, Skeleton, TabHeader } from '@/components/shared';
 import { useDashboard } from '@/hooks/admin/useReports';
 
-const DAY_COUNTS = [1, 7, 30];
+const FIGURES = [
+  { name: 'saleCount', unit: 'transactions' },
+  { name: 'topupCount', unit: 'transactions' },
+  { name: 'couponCount', unit: 'coupons' },
+] as const;
 
 function DashboardSkeleton() {
   return (
     <View className="gap-3.5">
       <Skeleton className="h-52 rounded-panel" />
       <View className="flex-row gap-2">
-        {DAY_COUNTS.map((key) => (
-          <Skeleton key={key} className="h-[74px] flex-1 rounded-card" />
+        {FIGURES.map(({ name }) => (
+          <Skeleton key={name} className="h-[74px] flex-1 rounded-card" />
         ))}
       </View>
     </View>
-  );
-}
-
-function PeriodButton({
-  value,
-  onChange,
-}: {
-  value: number;
-  onChange: (dayCount: number) => void;
-}) {
-  const { t } = useTranslation();
-  const getLabel = useRecentDaysLabel();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        label={getLabel(value)}
-        variant="outline"
-        size="pill"
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionPickerSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('admin.period.label')}
-        options={DAY_COUNTS.map((count) => ({ value: count, label: getLabel(count) }))}
-        value={value}
-        onChange={onChange}
-      />
-    </>
   );
 }
 
@@ -72,7 +39,7 @@ export default function AdminHomeScreen() {
         <TabHeader
           title={t('admin.home.title')}
           eyebrow={t('admin.home.eyebrow')}
-          actions={<PeriodButton value={dayCount} onChange={setDayCount} />}
+          actions={<PeriodButton dayCount={dayCount} onChange={setDayCount} />}
         />
       }
       onRefresh={dashboardQuery.refetch}
@@ -80,14 +47,13 @@ export default function AdminHomeScreen() {
       <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
         {(dashboard) => (
           <>
+            <SetupChecklist counts={dashboard.counts} />
             <SalesPanel dashboard={dashboard} dayCount={dayCount} />
             <FigureTiles
-              figures={(['saleCount', 'topupCount', 'couponCount'] as const).map((name) => ({
+              figures={FIGURES.map(({ name, unit }) => ({
                 label: t(`admin.home.${name}`),
                 value: dashboard.totals[name],
-                unit: t(
-                  name === 'couponCount' ? 'admin.units.coupons' : 'admin.units.transactions',
-                ),
+                unit: t(`admin.units.${unit}`),
               }))}
             />
           </>

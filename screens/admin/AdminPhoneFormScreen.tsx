@@ -1,17 +1,17 @@
-import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RequestDialog from '@/components/admin/RequestDialog';
 import SummaryBox from '@/components/admin/SummaryBox';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
 import QueryScreen from '@/components/cards/QueryScreen';
-import { InlineNotice, KeyValueRow, useAppForm } from '@/components/shared';
+import { EditorTextField } from '@/components/editors/editorFields';
+import { InlineNotice, KeyValueRow } from '@/components/shared';
+import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useMemberDetail, useReplacePhone } from '@/hooks/admin/useMembers';
-import { MAX_REASON_LENGTH, useRequiredTextField } from '@/hooks/admin/useRequiredTextField';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import { useIdentifierField } from '@/hooks/signIn/useIdentifierField';
 import type { MemberDetail } from '@/lib/api/admin';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { formatPhoneNumber } from '@/lib/format';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -21,13 +21,7 @@ function PhoneForm({ member }: { member: MemberDetail }) {
   const replacePhone = useReplacePhone(user.id);
   const returnToMember = useReturnToMember(user.id);
   const phoneField = useIdentifierField('phone');
-  const reasonField = useRequiredTextField(t('admin.phone.reason'), MAX_REASON_LENGTH);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const form = useAppForm({
-    defaultValues: { phone: '', reason: '' },
-    onSubmit: () => setIsConfirming(true),
-  });
-  const replacement = useStore(form.store, (state) => state.values);
+  const { form, values, dialogProps } = useConfirmedForm({ phone: '', reason: '' });
   return (
     <form.AppForm>
       <MemberFormScreen
@@ -45,38 +39,32 @@ function PhoneForm({ member }: { member: MemberDetail }) {
             />
           )}
         </form.AppField>
-        <form.AppField name="reason" validators={reasonField.validators}>
-          {(field) => (
-            <field.TextField
-              {...reasonField.inputProps}
-              hint={t('admin.form.reasonHint')}
-              multiline
-            />
-          )}
-        </form.AppField>
+        <EditorTextField
+          form={form}
+          name="reason"
+          label={t('admin.phone.reason')}
+          hint={t('admin.form.reasonHint')}
+          limits={REQUEST_LIMITS.PhoneReplacement.reason}
+          multiline
+        />
       </MemberFormScreen>
       <form.LeaveGuard />
       <RequestDialog
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...dialogProps}
         icon="smartphone"
         isDestructive
         title={t('admin.phone.question', { name: user.nickname })}
         message={t('admin.phone.message')}
         confirmLabel={t('admin.form.change')}
         successMessage={t('admin.phone.done')}
-        sendRequest={() => replacePhone.mutateAsync(replacement)}
+        sendRequest={() => replacePhone.mutateAsync(values)}
         onSuccess={returnToMember}
       >
         <SummaryBox>
           {user.phone && (
             <KeyValueRow label={t('admin.form.before')} value={formatPhoneNumber(user.phone)} />
           )}
-          <KeyValueRow
-            label={t('admin.form.after')}
-            value={replacement.phone}
-            valueColor="primary"
-          />
+          <KeyValueRow label={t('admin.form.after')} value={values.phone} valueColor="primary" />
         </SummaryBox>
       </RequestDialog>
     </form.AppForm>

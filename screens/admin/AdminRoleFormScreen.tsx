@@ -1,5 +1,3 @@
-import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +5,8 @@ import RequestDialog from '@/components/admin/RequestDialog';
 import StoreField from '@/components/admin/StoreField';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
 import QueryScreen from '@/components/cards/QueryScreen';
-import { InlineNotice, RadioRow, RowGroup, useAppForm, useBoundField } from '@/components/shared';
+import { InlineNotice, RadioRow, RowGroup, useBoundField } from '@/components/shared';
+import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useAssignRole, useMemberDetail } from '@/hooks/admin/useMembers';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
@@ -47,12 +46,11 @@ function RoleForm({ member }: { member: MemberDetail }) {
   const assignRole = useAssignRole(user.id);
   const returnToMember = useReturnToMember(user.id);
   const isSelf = useCurrentUser().id === user.id;
-  const [isConfirming, setIsConfirming] = useState(false);
-  const form = useAppForm({
-    defaultValues: { role: user.role, storeId: user.storeId },
-    onSubmit: () => setIsConfirming(true),
+  const { form, values, dialogProps } = useConfirmedForm({
+    role: user.role,
+    storeId: user.storeId,
   });
-  const { role, storeId } = useStore(form.store, (state) => state.values);
+  const { role, storeId } = values;
   const assignment = { role, storeId: role === 'staff' ? storeId : null };
   const isUnchanged = role === user.role && assignment.storeId === user.storeId;
   return (
@@ -76,8 +74,7 @@ function RoleForm({ member }: { member: MemberDetail }) {
       </MemberFormScreen>
       <form.LeaveGuard />
       <RequestDialog
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...dialogProps}
         icon="shield"
         title={t(`admin.role.questions.${role}`, { name: user.nickname })}
         message={`${t(`admin.role.descriptions.${role}`)} ${t('admin.role.immediate')}`}

@@ -1,16 +1,15 @@
-import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import RequestDialog from '@/components/admin/RequestDialog';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
 import StampChangeField from '@/components/admin/support/StampChangeField';
 import QueryScreen from '@/components/cards/QueryScreen';
-import { useAppForm } from '@/components/shared';
+import { EditorTextField } from '@/components/editors/editorFields';
+import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useAdjustStamps, useMemberDetail } from '@/hooks/admin/useMembers';
-import { MAX_REASON_LENGTH, useRequiredTextField } from '@/hooks/admin/useRequiredTextField';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import type { MemberDetail } from '@/lib/api/admin';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { RootScreenProps } from '@/types/navigation';
 
 function StampForm({ member }: { member: MemberDetail }) {
@@ -18,15 +17,9 @@ function StampForm({ member }: { member: MemberDetail }) {
   const { user } = member;
   const adjustStamps = useAdjustStamps(user.id);
   const returnToMember = useReturnToMember(user.id);
-  const reasonField = useRequiredTextField(t('admin.form.reason'), MAX_REASON_LENGTH);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const form = useAppForm({
-    defaultValues: { stampChange: 1, reason: '' },
-    onSubmit: () => setIsConfirming(true),
-  });
-  const adjustment = useStore(form.store, (state) => state.values);
+  const { form, values, dialogProps } = useConfirmedForm({ stampChange: 1, reason: '' });
   const questionKey =
-    adjustment.stampChange < 0 ? 'admin.stamps.removeQuestion' : 'admin.stamps.addQuestion';
+    values.stampChange < 0 ? 'admin.stamps.removeQuestion' : 'admin.stamps.addQuestion';
   return (
     <form.AppForm>
       <MemberFormScreen
@@ -40,26 +33,24 @@ function StampForm({ member }: { member: MemberDetail }) {
         >
           {() => <StampChangeField stampCount={user.stampCount} />}
         </form.AppField>
-        <form.AppField name="reason" validators={reasonField.validators}>
-          {(field) => (
-            <field.TextField
-              {...reasonField.inputProps}
-              hint={t('admin.form.reasonHint')}
-              multiline
-            />
-          )}
-        </form.AppField>
+        <EditorTextField
+          form={form}
+          name="reason"
+          label={t('admin.form.reason')}
+          hint={t('admin.form.reasonHint')}
+          limits={REQUEST_LIMITS.StampAdjustment.reason}
+          multiline
+        />
       </MemberFormScreen>
       <form.LeaveGuard />
       <RequestDialog
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        {...dialogProps}
         icon="award"
-        title={t(questionKey, { count: Math.abs(adjustment.stampChange) })}
+        title={t(questionKey, { count: Math.abs(values.stampChange) })}
         message={t('admin.stamps.message', { name: user.nickname })}
         confirmLabel={t('admin.stamps.confirm')}
         successMessage={t('admin.stamps.done')}
-        sendRequest={() => adjustStamps.mutateAsync(adjustment)}
+        sendRequest={() => adjustStamps.mutateAsync(values)}
         onSuccess={returnToMember}
       />
     </form.AppForm>

@@ -32,7 +32,7 @@ function NoticeRow({ notice, loadedAt, onPress }: NoticeRowProps) {
       subtitle={isScheduled ? t('editors.notices.scheduled', { time }) : time}
       onPress={onPress}
     >
-      {notice.isFeatured && <Tag label={t('admin.audit.fields.isFeatured')} tone="reward" />}
+      {notice.isFeatured && <Tag label={t('admin.fields.isFeatured')} tone="reward" />}
     </RecordRow>
   );
 }

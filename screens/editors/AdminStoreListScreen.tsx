@@ -16,12 +16,14 @@ export default function AdminStoreListScreen({ navigation }: RootScreenProps<'Ad
   const filterState = useRecordFilter();
   const storesQuery = useStoreSearch(filterState.filter);
   const openForm = (storeId?: string) => navigation.navigate('AdminStoreForm', { storeId });
+  const openWorkbook = () => navigation.navigate('AdminStoreWorkbook');
   return (
     <RecordList
       resource="stores"
       filterState={filterState}
       query={storesQuery}
       onCreate={() => openForm()}
+      importAction={{ label: t('editors.stores.import'), icon: 'file-text', onPress: openWorkbook }}
       filterAccessory={
         <Button
           label={t('editors.workbook.open')}
@@ -29,7 +31,7 @@ export default function AdminStoreListScreen({ navigation }: RootScreenProps<'Ad
           icon="file-text"
           variant="outline"
           size="pill"
-          onPress={() => navigation.navigate('AdminStoreWorkbook')}
+          onPress={openWorkbook}
         />
       }
       renderItem={(store) => (

@@ -23,13 +23,16 @@ export default function AuditPeriodSheet({ onApply, ...sheetProps }: AuditPeriod
     },
   });
   return (
-    <BottomSheet {...sheetProps} title={t('admin.audit.choosePeriod')}>
-      <form.AppForm>
+    <form.AppForm>
+      <BottomSheet
+        {...sheetProps}
+        title={t('admin.audit.choosePeriod')}
+        footer={<form.SubmitButton label={t('admin.audit.applyPeriod')} />}
+      >
         <form.AppField name="period" validators={validators}>
           {() => <PeriodField />}
         </form.AppField>
-        <form.SubmitButton label={t('admin.audit.applyPeriod')} />
-      </form.AppForm>
-    </BottomSheet>
+      </BottomSheet>
+    </form.AppForm>
   );
 }

@@ -38,8 +38,8 @@ function TopStoreRow({ store, rank, maxAmount }: TopStoreRowProps) {
         {rank}
       </AppText>
       <View className="flex-1 gap-1.5">
-        <View className="flex-row justify-between gap-3">
-          <AppText variant="bodyStrong" className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <AppText variant="bodyStrong" className="max-w-full">
             {store.name}
           </AppText>
           <AppText>{formatWon(store.salesAmount)}</AppText>

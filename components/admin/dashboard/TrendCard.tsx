@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, IconButton, SegmentedControl, SurfaceCard } from '@/components/shared';
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Dashboard } from '@/lib/api/admin';
 
-import DailyBarChart from './DailyBarChart';
 import SummaryBox from '../SummaryBox';
+import DailyBarChart from './DailyBarChart';
 
 const METRICS = ['salesAmount', 'topupAmount', 'couponCount'] as const;
 const CHART_HEIGHT = 132;
@@ -18,7 +19,8 @@ export default function TrendCard({ dashboard: { days, totals } }: { dashboard: 
   const { t } = useTranslation();
   const { formatWon, formatDate, formatWeekday } = useFormatters();
   const [metric, setMetric] = useState<Metric>('salesAmount');
-  const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
+  const [chosenIndex, setChosenIndex] = useState<number>();
+  const selectedIndex = chosenIndex ?? days.length - 1;
   const selectedDay = days[selectedIndex];
   const label = t(`admin.reports.metrics.${metric}`);
 
@@ -27,6 +29,12 @@ export default function TrendCard({ dashboard: { days, totals } }: { dashboard: 
       ? t('admin.reports.couponCount', { count: value })
       : formatWon(value);
   }
+
+  useAnnouncement(
+    selectedDay && chosenIndex !== undefined
+      ? `${formatDate(selectedDay.day)} ${formatValue(selectedDay[metric])}`
+      : undefined,
+  );
 
   return (
     <SurfaceCard className="gap-3">
@@ -49,7 +57,7 @@ export default function TrendCard({ dashboard: { days, totals } }: { dashboard: 
         selectedIndex={selectedIndex}
         height={CHART_HEIGHT}
         accessibilityLabel={t('admin.reports.chart', { metric: label })}
-        onSelect={setSelectedIndex}
+        onSelect={setChosenIndex}
       />
       {selectedDay && (
         <SummaryBox>
@@ -58,9 +66,9 @@ export default function TrendCard({ dashboard: { days, totals } }: { dashboard: 
               icon="chevron-left"
               label={t('admin.reports.previousDay')}
               isDisabled={selectedIndex === 0}
-              onPress={() => setSelectedIndex(selectedIndex - 1)}
+              onPress={() => setChosenIndex(selectedIndex - 1)}
             />
-            <View aria-live="polite" className="flex-1 items-center">
+            <View className="flex-1 items-center">
               <AppText variant="caption" color="textMuted">
                 {`${formatDate(selectedDay.day)} (${formatWeekday(selectedDay.day)})`}
               </AppText>
@@ -70,7 +78,7 @@ export default function TrendCard({ dashboard: { days, totals } }: { dashboard: 
               icon="chevron-right"
               label={t('admin.reports.nextDay')}
               isDisabled={selectedIndex === days.length - 1}
-              onPress={() => setSelectedIndex(selectedIndex + 1)}
+              onPress={() => setChosenIndex(selectedIndex + 1)}
             />
           </View>
         </SummaryBox>

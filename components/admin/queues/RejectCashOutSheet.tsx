@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { EditorTextField } from '@/components/editors/editorFields';
 import { BottomSheet, InlineNotice, showSubmitError, useAppForm } from '@/components/shared';
 import { useRejectCashOut } from '@/hooks/admin/usePayouts';
-import { MAX_REASON_LENGTH, useRequiredTextField } from '@/hooks/admin/useRequiredTextField';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { QueuedCashOut } from '@/lib/api/admin';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { showToast } from '@/stores/toastStore';
 
 interface RejectCashOutSheetProps {
@@ -21,10 +22,6 @@ export default function RejectCashOutSheet({
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
   const rejectCashOut = useRejectCashOut(id);
-  const { inputProps, validators } = useRequiredTextField(
-    t('admin.form.reason'),
-    MAX_REASON_LENGTH,
-  );
   const form = useAppForm({
     defaultValues: { reason: '' },
     async onSubmit({ value, formApi }) {
@@ -38,13 +35,14 @@ export default function RejectCashOutSheet({
     },
   });
   return (
-    <BottomSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('admin.cashOuts.reject.title')}
-      subtitle={`${member.nickname} · ${formatWon(cashOut.amount)}`}
-    >
-      <form.AppForm>
+    <form.AppForm>
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('admin.cashOuts.reject.title')}
+        subtitle={`${member.nickname} · ${formatWon(cashOut.amount)}`}
+        footer={<form.SubmitButton label={t('admin.cashOuts.reject.confirm')} variant="danger" />}
+      >
         <InlineNotice
           message={t(
             cashOut.cardId
@@ -52,13 +50,15 @@ export default function RejectCashOutSheet({
               : 'admin.cashOuts.reject.deletionMessage',
           )}
         />
-        <form.AppField name="reason" validators={validators}>
-          {(field) => (
-            <field.TextField {...inputProps} hint={t('admin.cashOuts.reject.hint')} multiline />
-          )}
-        </form.AppField>
-        <form.SubmitButton label={t('admin.cashOuts.reject.confirm')} variant="danger" />
-      </form.AppForm>
-    </BottomSheet>
+        <EditorTextField
+          form={form}
+          name="reason"
+          label={t('admin.form.reason')}
+          hint={t('admin.cashOuts.reject.hint')}
+          limits={REQUEST_LIMITS.CashOutRejection.reason}
+          multiline
+        />
+      </BottomSheet>
+    </form.AppForm>
   );
 }

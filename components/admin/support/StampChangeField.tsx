@@ -12,8 +12,7 @@ import {
   useBoundField,
 } from '@/components/shared';
 import { STAMPS_PER_COUPON } from '@/constants/rewards';
-
-const MAX_STAMP_CHANGE = 24;
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 
 /** A form field for a signed number of stamps, with the stamp card as it would then look. */
 export default function StampChangeField({ stampCount }: { stampCount: number }) {
@@ -26,8 +25,8 @@ export default function StampChangeField({ stampCount }: { stampCount: number })
       <SurfaceCard className="gap-3.5">
         <StampGrid count={total % STAMPS_PER_COUPON} />
         <Divider />
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="grow">
             <AppText variant="bodyStrong">
               {t(value < 0 ? 'admin.stamps.remove' : 'admin.stamps.add', {
                 count: Math.abs(value),
@@ -42,7 +41,7 @@ export default function StampChangeField({ stampCount }: { stampCount: number })
             value={value}
             onChange={onChange}
             min={-stampCount}
-            max={MAX_STAMP_CHANGE}
+            max={REQUEST_LIMITS.StampAdjustment.stampChange.max}
           />
         </View>
         {couponCount > 0 && (

@@ -4,11 +4,13 @@ import { useBenefitMutations } from '@/hooks/editors/useBenefitRecords';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { LEVELS } from '@/lib/account/levels';
 import type { LevelBenefit, LevelBenefitRequest } from '@/lib/api/editors';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 
 import { EditorTextField } from '../editorFields';
 import RecordForm from '../RecordForm';
 import { useEditorForm } from '../useEditorForm';
 
+const LIMITS = REQUEST_LIMITS.LevelBenefitInput;
 const NEW_BENEFIT: LevelBenefitRequest = { level: 'BASIC', text: '', textEn: '' };
 const LEVEL_OPTIONS = LEVELS.map((level) => ({ value: level, label: level }));
 
@@ -31,7 +33,7 @@ export default function BenefitForm({ benefit }: { benefit: LevelBenefit | null 
       <form.AppField name="level">
         {(field) => (
           <field.ChoiceField
-            label={t('admin.audit.fields.level')}
+            label={t('admin.fields.level')}
             hint={t('editors.benefits.levelHint')}
             options={LEVEL_OPTIONS}
           />
@@ -40,15 +42,15 @@ export default function BenefitForm({ benefit }: { benefit: LevelBenefit | null 
       <EditorTextField
         form={form}
         name="text"
-        label={t('admin.audit.fields.text')}
-        characterLimit={200}
+        label={t('admin.fields.text')}
+        limits={LIMITS.text}
         multiline
       />
       <EditorTextField
         form={form}
         name="textEn"
-        label={t('admin.audit.fields.textEn')}
-        characterLimit={200}
+        label={t('admin.fields.textEn')}
+        limits={LIMITS.textEn}
         multiline
       />
     </RecordForm>

@@ -5,6 +5,7 @@ import { InlineNotice, showSubmitError } from '@/components/shared';
 import { useTemplateMutations } from '@/hooks/editors/useTemplateRecords';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { CouponTemplate } from '@/lib/api/editors';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import {
   createTemplateRequest,
   createTemplateValues,
@@ -17,6 +18,7 @@ import RecordForm from '../RecordForm';
 import { type EditorForm, useEditorForm } from '../useEditorForm';
 import TemplateCard from './TemplateCard';
 
+const LIMITS = REQUEST_LIMITS.CouponTemplateRequest;
 const COUPON_KINDS = ['amount_off', 'free_drink'] as const;
 
 interface TemplateFieldsProps {
@@ -39,7 +41,7 @@ function TermsFields({ form, isStampTemplate }: TemplateFieldsProps) {
   const isFreeDrink = useStore(form.store, ({ values }) => values.kind === 'free_drink');
   const kinds = COUPON_KINDS.map((kind) => ({
     value: kind,
-    label: t(`admin.audit.kinds.${kind}`),
+    label: t(`admin.kinds.${kind}`),
   }));
   const levels = [
     { value: 'none', label: t('editors.form.none') },
@@ -50,7 +52,7 @@ function TermsFields({ form, isStampTemplate }: TemplateFieldsProps) {
     <>
       {!isStampTemplate && (
         <form.AppField name="kind">
-          {(field) => <field.ChoiceField label={t('admin.audit.fields.kind')} options={kinds} />}
+          {(field) => <field.ChoiceField label={t('admin.fields.kind')} options={kinds} />}
         </form.AppField>
       )}
       <FieldRow>
@@ -60,8 +62,7 @@ function TermsFields({ form, isStampTemplate }: TemplateFieldsProps) {
           label={t(isFreeDrink ? 'editors.templates.cap' : 'editors.templates.discount')}
           placeholder={isFreeDrink ? t('editors.templates.noCap') : undefined}
           suffix={t('editors.form.won')}
-          min={isFreeDrink ? 0 : 1}
-          max={100_000}
+          limits={isFreeDrink ? LIMITS.value : { ...LIMITS.value, min: 1 }}
           isOptional={isFreeDrink}
         />
         <EditorNumberField
@@ -69,8 +70,7 @@ function TermsFields({ form, isStampTemplate }: TemplateFieldsProps) {
           name="validDayCount"
           label={t('editors.templates.validDays')}
           suffix={t('editors.templates.days')}
-          min={1}
-          max={365}
+          limits={LIMITS.validDayCount}
         />
       </FieldRow>
       {!isStampTemplate && (
@@ -119,14 +119,14 @@ export default function TemplateForm({ template }: { template: CouponTemplate | 
       <EditorTextField
         form={form}
         name="name"
-        label={t('admin.audit.fields.name')}
-        characterLimit={40}
+        label={t('admin.fields.name')}
+        limits={LIMITS.name}
       />
       <EditorTextField
         form={form}
         name="nameEn"
-        label={t('admin.audit.fields.nameEn')}
-        characterLimit={40}
+        label={t('admin.fields.nameEn')}
+        limits={LIMITS.nameEn}
       />
       <TermsFields form={form} isStampTemplate={isStampTemplate} />
     </RecordForm>

@@ -17,14 +17,14 @@ function TintPicker({ value, onChange }: { value: MenuTint; onChange: (tint: Men
   return (
     <View
       role="radiogroup"
-      aria-label={t('admin.audit.fields.tint')}
+      aria-label={t('admin.fields.tint')}
       className="flex-row justify-center gap-2 py-2"
     >
       {MENU_ITEM_TINTS.map((tint) => (
         <ScalePressable
           key={tint}
           role="radio"
-          aria-label={t(`admin.audit.tints.${tint}`)}
+          aria-label={t(`admin.tints.${tint}`)}
           aria-checked={tint === value}
           haptic="selection"
           onPress={() => onChange(tint)}
@@ -51,7 +51,7 @@ export default function AppearanceFields({ form }: { form: EditorForm<MenuItemVa
       <View className="overflow-hidden rounded-t-card">
         <MenuImage imageUrl={image.imageUrl} tint={tint} size={148} isWide />
         <Button
-          label={t('admin.audit.fields.imageName')}
+          label={t('admin.fields.imageName')}
           accessibilityLabel={t('editors.menu.photo')}
           icon="camera"
           variant="outline"

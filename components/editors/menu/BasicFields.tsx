@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { FilterPillBar, RowGroup } from '@/components/shared';
 import { useMenu } from '@/hooks/catalog/useMenu';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { groupByCategory } from '@/lib/catalog/menuSections';
 import { isRewardKind, MENU_ITEM_KINDS, type MenuItemValues } from '@/lib/editors/menuItemValues';
 
 import { EditorNumberField, EditorTextField } from '../editorFields';
 import FieldRow from '../FieldRow';
 import type { EditorForm } from '../useEditorForm';
+
+const LIMITS = REQUEST_LIMITS.MenuItemRequest;
 
 interface FieldsProps {
   form: EditorForm<MenuItemValues>;
@@ -36,14 +39,14 @@ function CategoryFields({ form }: FieldsProps) {
         <EditorTextField
           form={form}
           name="category"
-          label={t('admin.audit.fields.category')}
-          characterLimit={20}
+          label={t('admin.fields.category')}
+          limits={LIMITS.category}
         />
         <EditorTextField
           form={form}
           name="categoryEn"
-          label={t('admin.audit.fields.categoryEn')}
-          characterLimit={30}
+          label={t('admin.fields.categoryEn')}
+          limits={LIMITS.categoryEn}
         />
       </FieldRow>
       {categories.length > 0 && (
@@ -65,29 +68,29 @@ export default function BasicFields({ form }: FieldsProps) {
   const { t } = useTranslation();
   const kinds = MENU_ITEM_KINDS.map((kind) => ({
     value: kind,
-    label: t(`admin.audit.kinds.${kind}`),
+    label: t(`admin.kinds.${kind}`),
   }));
   return (
     <>
       <EditorTextField
         form={form}
         name="name"
-        label={t('admin.audit.fields.name')}
-        characterLimit={40}
+        label={t('admin.fields.name')}
+        limits={LIMITS.name}
       />
       <EditorTextField
         form={form}
         name="nameEn"
-        label={t('admin.audit.fields.nameEn')}
-        characterLimit={60}
+        label={t('admin.fields.nameEn')}
+        limits={LIMITS.nameEn}
       />
       <FieldRow>
         <EditorNumberField
           form={form}
           name="price"
-          label={t('admin.audit.fields.price')}
+          label={t('admin.fields.price')}
           suffix={t('editors.form.won')}
-          max={500_000}
+          limits={LIMITS.price}
         />
         <form.AppField
           name="kind"
@@ -95,7 +98,7 @@ export default function BasicFields({ form }: FieldsProps) {
             onChange: ({ value }) => form.setFieldValue('earnsReward', isRewardKind(value)),
           }}
         >
-          {(field) => <field.SelectField label={t('admin.audit.fields.kind')} options={kinds} />}
+          {(field) => <field.SelectField label={t('admin.fields.kind')} options={kinds} />}
         </form.AppField>
       </FieldRow>
       <CategoryFields form={form} />

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { MenuItemValues } from '@/lib/editors/menuItemValues';
 
 import { EditorNumberField, EditorTextField } from '../editorFields';
 import type { EditorForm } from '../useEditorForm';
+
+const LIMITS = REQUEST_LIMITS.MenuItemRequest;
 
 export default function DisplayFields({ form }: { form: EditorForm<MenuItemValues> }) {
   const { t } = useTranslation();
@@ -17,23 +20,21 @@ export default function DisplayFields({ form }: { form: EditorForm<MenuItemValue
       <EditorTextField
         form={form}
         name="description"
-        label={t('admin.audit.fields.description')}
-        characterLimit={200}
+        label={t('admin.fields.description')}
+        limits={LIMITS.description}
         multiline
-        isOptional
       />
       <EditorTextField
         form={form}
         name="descriptionEn"
-        label={t('admin.audit.fields.descriptionEn')}
-        characterLimit={300}
+        label={t('admin.fields.descriptionEn')}
+        limits={LIMITS.descriptionEn}
         multiline
-        isOptional
       />
       <form.AppField name="badge">
         {(field) => (
           <field.ChoiceField
-            label={t('admin.audit.fields.badge')}
+            label={t('admin.fields.badge')}
             hint={t('editors.menu.badgeHint')}
             options={badges}
           />
@@ -42,9 +43,9 @@ export default function DisplayFields({ form }: { form: EditorForm<MenuItemValue
       <EditorNumberField
         form={form}
         name="sortOrder"
-        label={t('admin.audit.fields.sortOrder')}
+        label={t('admin.fields.sortOrder')}
         hint={t('editors.menu.sortOrderHint')}
-        max={1_000_000}
+        limits={LIMITS.sortOrder}
         isOptional
       />
     </>

@@ -46,7 +46,7 @@ export default function MenuItemForm({ item, editedGroups }: MenuItemFormProps) 
     >
       <AppearanceFields form={form} />
       <BasicFields form={form} />
-      <SectionHeader title={t('admin.audit.fields.options')} />
+      <SectionHeader title={t('admin.fields.options')} />
       <OptionGroupsField form={form} />
       <SectionHeader title={t('editors.menu.display')} />
       <DisplayFields form={form} />

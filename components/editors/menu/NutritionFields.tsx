@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceChip, FieldGroup, useBoundField } from '@/components/shared';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { type Allergen, ALLERGENS, type MenuItemValues } from '@/lib/editors/menuItemValues';
 
 import { EditorNumberField } from '../editorFields';
 import FieldRow from '../FieldRow';
 import type { EditorForm } from '../useEditorForm';
+
+const LIMITS = REQUEST_LIMITS.MenuItemRequest;
 
 function AllergenField() {
   const { t } = useTranslation();
@@ -18,7 +21,7 @@ function AllergenField() {
   }
 
   return (
-    <FieldGroup label={t('admin.audit.fields.allergens')}>
+    <FieldGroup label={t('admin.fields.allergens')}>
       <View className="flex-row flex-wrap gap-2">
         {ALLERGENS.map((allergen) => (
           <ChoiceChip
@@ -44,7 +47,7 @@ export default function NutritionFields({ form }: { form: EditorForm<MenuItemVal
           name="calories"
           label={t('editors.menu.calories')}
           suffix="kcal"
-          max={5_000}
+          limits={LIMITS.calories}
           isOptional
         />
         <EditorNumberField
@@ -52,7 +55,7 @@ export default function NutritionFields({ form }: { form: EditorForm<MenuItemVal
           name="caffeineMg"
           label={t('editors.menu.caffeine')}
           suffix="mg"
-          max={2_000}
+          limits={LIMITS.caffeineMg}
           isOptional
         />
       </FieldRow>

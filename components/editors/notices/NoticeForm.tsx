@@ -4,6 +4,7 @@ import { SectionHeader, showSubmitError } from '@/components/shared';
 import { useNoticeMutations } from '@/hooks/editors/useNoticeRecords';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { AdminNotice } from '@/lib/api/editors';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { createNoticeRequest, createNoticeValues } from '@/lib/editors/noticeValues';
 
 import { EditorTextField } from '../editorFields';
@@ -11,12 +12,7 @@ import RecordForm from '../RecordForm';
 import { useEditorForm } from '../useEditorForm';
 import PublicationFields from './PublicationFields';
 
-const TEXT_FIELDS = [
-  { name: 'title', characterLimit: 100 },
-  { name: 'body', characterLimit: 5_000, multiline: true },
-  { name: 'titleEn', characterLimit: 100 },
-  { name: 'bodyEn', characterLimit: 5_000, multiline: true },
-] as const;
+const TEXT_FIELDS = ['title', 'body', 'titleEn', 'bodyEn'] as const;
 
 export default function NoticeForm({ notice }: { notice: AdminNotice | null }) {
   const { t } = useTranslation();
@@ -36,12 +32,14 @@ export default function NoticeForm({ notice }: { notice: AdminNotice | null }) {
       record={notice && { id: notice.id, name: getLocalizedText(notice, 'title') }}
       removeRecord={deleteNotice}
     >
-      {TEXT_FIELDS.map((field) => (
+      {TEXT_FIELDS.map((name) => (
         <EditorTextField
-          key={field.name}
+          key={name}
           form={form}
-          label={t(`admin.audit.fields.${field.name}`)}
-          {...field}
+          name={name}
+          label={t(`admin.fields.${name}`)}
+          limits={REQUEST_LIMITS.NoticeInput[name]}
+          multiline={name.startsWith('body')}
         />
       ))}
       <SectionHeader title={t('editors.notices.publication')} />

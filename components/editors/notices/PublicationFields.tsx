@@ -31,7 +31,7 @@ export default function PublicationFields({ form }: { form: EditorForm<NoticeVal
       <form.AppField name="linkUrl" validators={{ onSubmit: validateLink }}>
         {(field) => (
           <field.TextField
-            label={t('admin.audit.fields.linkUrl')}
+            label={t('admin.fields.linkUrl')}
             hint={t('editors.notices.linkHint')}
             placeholder="https://"
             inputMode="url"

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, IconButton, MenuImage, RadioRow, SurfaceCard } from '@/components/shared';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { OptionChoiceValues, OptionGroupValues } from '@/types/optionValues';
 
 import { EditorNumberField, EditorTextField } from '../editorFields';
 import FieldRow from '../FieldRow';
 import MenuPhotoSheet from '../menu/MenuPhotoSheet';
 import type { EditorForm } from '../useEditorForm';
+
+const LIMITS = REQUEST_LIMITS.OptionChoiceRequest;
 
 interface ChoiceCardProps {
   form: EditorForm<OptionGroupValues>;
@@ -24,7 +27,7 @@ function ChoicePhotoButton({ form, choice, index, title }: ChoiceCardProps & { t
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('editors.options.fieldOf', {
     choice: title,
-    field: t('admin.audit.fields.imageName'),
+    field: t('admin.fields.imageName'),
   });
   return (
     <>
@@ -83,14 +86,14 @@ export default function ChoiceCard(props: ChoiceCardProps) {
         <EditorTextField
           form={form}
           name={`choices[${index}].name`}
-          characterLimit={40}
-          {...createLabels(t('admin.audit.fields.name'))}
+          limits={LIMITS.name}
+          {...createLabels(t('admin.fields.name'))}
         />
         <EditorTextField
           form={form}
           name={`choices[${index}].nameEn`}
-          characterLimit={40}
-          {...createLabels(t('admin.audit.fields.nameEn'))}
+          limits={LIMITS.nameEn}
+          {...createLabels(t('admin.fields.nameEn'))}
         />
       </FieldRow>
       <EditorNumberField
@@ -98,7 +101,7 @@ export default function ChoiceCard(props: ChoiceCardProps) {
         name={`choices[${index}].price`}
         placeholder="0"
         suffix={t('editors.form.won')}
-        max={100_000}
+        limits={LIMITS.price}
         isOptional
         {...createLabels(t('editors.options.surcharge'))}
       />

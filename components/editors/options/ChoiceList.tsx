@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button } from '@/components/shared';
 import { useDeviceServices } from '@/hooks/app/useDeviceServices';
-import { createChoiceValues, MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '@/lib/editors/optionGroups';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
+import { createChoiceValues } from '@/lib/editors/optionGroups';
 import type { OptionGroupValues } from '@/types/optionValues';
 
 import type { EditorForm } from '../useEditorForm';
 import ChoiceCard from './ChoiceCard';
+
+const { min: MIN_CHOICE_COUNT, max: MAX_CHOICE_COUNT } = REQUEST_LIMITS.OptionGroupRequest.choices;
 
 export default function ChoiceList({ form }: { form: EditorForm<OptionGroupValues> }) {
   const { t } = useTranslation();

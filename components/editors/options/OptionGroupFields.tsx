@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/shared';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { hasInvalidCondition, OPTION_CONTROLS } from '@/lib/editors/optionGroups';
 import type { OptionGroupValues } from '@/types/optionValues';
 
@@ -9,6 +10,8 @@ import FieldRow from '../FieldRow';
 import type { EditorForm } from '../useEditorForm';
 import ChoiceList from './ChoiceList';
 import ConditionField from './ConditionField';
+
+const LIMITS = REQUEST_LIMITS.OptionGroupRequest;
 
 interface OptionGroupFieldsProps {
   form: EditorForm<OptionGroupValues>;
@@ -36,13 +39,13 @@ export default function OptionGroupFields({ form, groups, groupId }: OptionGroup
           form={form}
           name="name"
           label={t('editors.options.name')}
-          characterLimit={40}
+          limits={LIMITS.name}
         />
         <EditorTextField
           form={form}
           name="nameEn"
           label={t('editors.options.nameEn')}
-          characterLimit={40}
+          limits={LIMITS.nameEn}
         />
       </FieldRow>
       <form.AppField name="control">

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldGroup, RowGroup, TextButton, useBoundField } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { MenuItemValues } from '@/lib/editors/menuItemValues';
-import { hasInvalidCondition, MAX_GROUP_COUNT } from '@/lib/editors/optionGroups';
+import { hasInvalidCondition } from '@/lib/editors/optionGroups';
 import type { OptionGroupValues } from '@/types/optionValues';
 
 import type { EditorForm } from '../useEditorForm';
 import CopyOptionsButton from './CopyOptionsButton';
 import OptionGroupRow from './OptionGroupRow';
 import OptionPreviewButton from './OptionPreviewButton';
+
+const MAX_GROUP_COUNT = REQUEST_LIMITS.MenuItemRequest.options.max;
 
 function OptionGroupList({ onMoveUp }: { onMoveUp: (index: number) => void }) {
   const { t } = useTranslation();

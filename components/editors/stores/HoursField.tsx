@@ -1,21 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, ListRow, RowGroup, useBoundField } from '@/components/shared';
+import { ListRow, RowGroup, useBoundField } from '@/components/shared';
 import { describeHours } from '@/lib/catalog/describeHours';
 import { type DailyHours, type Weekday, WEEKDAYS } from '@/lib/catalog/hours';
 import { createWeeklyHours, type WeeklyHours } from '@/lib/editors/storeValues';
 
-import DailyHoursForm from './DailyHoursForm';
+import DailyHoursSheet from './DailyHoursSheet';
 
 export default function HoursField() {
   const { t } = useTranslation();
   const { value: weeklyHours, onChange } = useBoundField<WeeklyHours>();
-  const [editedWeekday, setEditedWeekday] = useState<Weekday | null>(null);
+  const [editedWeekday, setEditedWeekday] = useState<Weekday>('mon');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The sheet's key, so that it starts from the current hours each time it opens.
+  const [openCount, setOpenCount] = useState(0);
 
-  function applyHours(weekday: Weekday, hours: DailyHours | null, isEveryDay: boolean) {
-    onChange(isEveryDay ? createWeeklyHours(hours) : { ...weeklyHours, [weekday]: hours });
-    setEditedWeekday(null);
+  function openSheet(weekday: Weekday) {
+    setEditedWeekday(weekday);
+    setOpenCount(openCount + 1);
+    setIsSheetOpen(true);
+  }
+
+  function applyHours(hours: DailyHours | null, isEveryDay: boolean) {
+    onChange(isEveryDay ? createWeeklyHours(hours) : { ...weeklyHours, [editedWeekday]: hours });
+    setIsSheetOpen(false);
   }
 
   return (
@@ -26,25 +35,18 @@ export default function HoursField() {
             key={weekday}
             title={t(`catalog.weekday.${weekday}`)}
             value={describeHours(weeklyHours[weekday], t)}
-            onPress={() => setEditedWeekday(weekday)}
+            onPress={() => openSheet(weekday)}
           />
         ))}
       </RowGroup>
-      <BottomSheet
-        isOpen={editedWeekday !== null}
-        onClose={() => setEditedWeekday(null)}
-        title={t('editors.hours.title', {
-          weekday: t(`catalog.weekday.${editedWeekday ?? 'mon'}`),
-        })}
-      >
-        {editedWeekday && (
-          <DailyHoursForm
-            key={editedWeekday}
-            hours={weeklyHours[editedWeekday]}
-            onApply={(hours, isEveryDay) => applyHours(editedWeekday, hours, isEveryDay)}
-          />
-        )}
-      </BottomSheet>
+      <DailyHoursSheet
+        key={openCount}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        weekday={editedWeekday}
+        hours={weeklyHours[editedWeekday]}
+        onApply={applyHours}
+      />
     </>
   );
 }

@@ -7,9 +7,9 @@ import LocateButton from '@/components/catalog/LocateButton';
 import StoreMap from '@/components/catalog/StoreMap';
 import { FieldGroup, TextField, useBoundField } from '@/components/shared';
 import { useMapViewport } from '@/hooks/catalog/useMapViewport';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { Coordinates } from '@/lib/device/types';
 import {
-  COORDINATE_RANGES,
   type CoordinateAxis,
   formatCoordinate,
   getZoomForRadius,
@@ -34,7 +34,7 @@ function CoordinateInput({ axis, onChangeText }: CoordinateInputProps) {
   const { value, error } = useBoundField<string>();
   return (
     <TextField
-      label={t(`admin.audit.fields.${axis}`)}
+      label={t(`admin.fields.${axis}`)}
       inputMode="decimal"
       value={value}
       error={error}
@@ -85,7 +85,7 @@ export default function LocationFields({ form }: { form: EditorForm<StoreValues>
 
   function validateCoordinate(axis: CoordinateAxis, text: string) {
     if (parseCoordinate(text, axis) !== null) return undefined;
-    return t('editors.form.outOfRange', COORDINATE_RANGES[axis]);
+    return t('editors.form.outOfRange', REQUEST_LIMITS.StoreRequest[axis]);
   }
 
   return (

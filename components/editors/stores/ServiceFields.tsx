@@ -2,11 +2,8 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/shared';
-import {
-  DELIVERY_RADIUS_RANGE,
-  PREPARATION_SECONDS_RANGE,
-  type StoreValues,
-} from '@/lib/editors/storeValues';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
+import { DELIVERY_RADIUS_LIMITS, type StoreValues } from '@/lib/editors/storeValues';
 
 import { EditorNumberField } from '../editorFields';
 import type { EditorForm } from '../useEditorForm';
@@ -43,7 +40,7 @@ export default function ServiceFields({ form }: { form: EditorForm<StoreValues> 
           label={t('catalog.store.deliveryRadius')}
           hint={t('editors.stores.radiusHint')}
           suffix="m"
-          {...DELIVERY_RADIUS_RANGE}
+          limits={DELIVERY_RADIUS_LIMITS}
         />
       )}
       <EditorNumberField
@@ -52,7 +49,7 @@ export default function ServiceFields({ form }: { form: EditorForm<StoreValues> 
         label={t('editors.stores.preparation')}
         hint={t('editors.stores.preparationHint')}
         suffix={t('editors.stores.seconds')}
-        {...PREPARATION_SECONDS_RANGE}
+        limits={REQUEST_LIMITS.StoreRequest.preparationSecondsPerUnit}
       />
     </>
   );

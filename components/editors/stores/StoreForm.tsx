@@ -6,6 +6,7 @@ import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useStoreMutations } from '@/hooks/editors/useStoreRecords';
 import type { AdminStore } from '@/lib/api/editors';
 import { hasErrorCode } from '@/lib/api/errors';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { createStoreRequest, createStoreValues, type StoreValues } from '@/lib/editors/storeValues';
 
 import { EditorTextField } from '../editorFields';
@@ -15,6 +16,8 @@ import HoursField from './HoursField';
 import LocationFields from './LocationFields';
 import ServiceFields from './ServiceFields';
 
+const LIMITS = REQUEST_LIMITS.StoreRequest;
+
 function ContactFields({ form }: { form: EditorForm<StoreValues> }) {
   const { t } = useTranslation();
   return (
@@ -23,29 +26,27 @@ function ContactFields({ form }: { form: EditorForm<StoreValues> }) {
         form={form}
         name="name"
         label={t('editors.stores.name')}
-        characterLimit={40}
+        limits={LIMITS.name}
       />
-
       <EditorTextField
         form={form}
         name="region"
-        label={t('admin.audit.fields.region')}
+        label={t('admin.fields.region')}
         placeholder={t('editors.stores.regionExample')}
-        characterLimit={20}
+        limits={LIMITS.region}
       />
       <EditorTextField
         form={form}
         name="phone"
-        label={t('admin.audit.fields.phone')}
+        label={t('admin.fields.phone')}
         inputMode="tel"
-        characterLimit={20}
+        limits={LIMITS.phone}
       />
-
       <EditorTextField
         form={form}
         name="address"
-        label={t('admin.audit.fields.address')}
-        characterLimit={200}
+        label={t('admin.fields.address')}
+        limits={LIMITS.address}
       />
     </>
   );

@@ -53,7 +53,7 @@ function ErrorRow({ error: { rowNumber, column, code, value } }: { error: RowErr
 function ChangeRow({ change: { rowNumber, name, action, changedFields } }: { change: RowChange }) {
   const { t } = useTranslation();
   const fieldNames = STORE_FIELDS.filter((field) => changedFields.includes(field)).map((field) =>
-    t(`admin.audit.fields.${field}`),
+    t(`admin.fields.${field}`),
   );
   return (
     <ListRow

@@ -9,6 +9,7 @@ import {
   buildQueuedCashOut,
   buildRefusedRefund,
 } from '@/testing/fixtures/admin';
+import { buildCouponTemplate } from '@/testing/fixtures/editors';
 import { buildOperatorUser } from '@/testing/fixtures/users';
 import { enterText, pressControl } from '@/testing/interactions';
 import { renderAdmin } from '@/testing/renderAdmin';
@@ -18,12 +19,7 @@ describe('event coupons', () => {
   const LIST_ROUTE = 'GET /admin/coupon-events';
   const START_ROUTE = 'POST /admin/coupon-events';
   const runningEvent = buildCouponEvent({ status: 'running', issuedCount: 500 });
-  const template = {
-    ...buildCouponEvent({ id: 'template-1' }),
-    validDayCount: 21,
-    isStampTemplate: false,
-    archivedAt: null,
-  };
+  const template = buildCouponTemplate({ name: '단골 감사 쿠폰' });
 
   async function chooseCoupon() {
     const app = await renderAdmin(
@@ -132,20 +128,33 @@ describe('card batches', () => {
     });
   });
 
-  test('a batch over the limit reaches no confirmation', async () => {
+  test('a batch over the limit is refused before the confirmation', async () => {
     await submitBatch('5001');
 
+    expect(screen.getByText('1~5,000 사이로 입력해 주세요.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: '발행하기' })).toBeNull();
   });
 
-  test('receipt can be confirmed only after the export', async () => {
-    const { api, services } = await renderAdmin(
+  function renderNewBatch() {
+    return renderAdmin(
       { name: 'AdminCardBatchList' },
       {
         [LIST_ROUTE]: buildPage([buildCardBatch()]),
         'GET /admin/card-batches/{batch_id}/workbook': undefined,
       },
     );
+  }
+
+  test('the print file goes to the share sheet', async () => {
+    const { services } = await renderNewBatch();
+
+    await pressControl('인쇄 파일 받기');
+
+    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('receipt can be confirmed only after the export', async () => {
+    const { api } = await renderNewBatch();
     await screen.findByText('봄 시즌 1차');
     expect(screen.queryByRole('button', { name: '입고 확인' })).toBeNull();
     api.setResponses({
@@ -154,7 +163,6 @@ describe('card batches', () => {
 
     await pressControl('인쇄 파일 받기');
 
-    expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
     expect(await screen.findByRole('button', { name: '입고 확인' })).toBeOnTheScreen();
   });
 });

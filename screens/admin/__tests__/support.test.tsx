@@ -160,8 +160,8 @@ describe('phone number', () => {
 });
 
 describe('role', () => {
-  async function chooseStaffRole() {
-    const app = await renderAdmin({ name: 'AdminEmployeeList' }, RESPONSES);
+  async function chooseStaffRole(responses: FakeResponses = {}) {
+    const app = await renderAdmin({ name: 'AdminEmployeeList' }, { ...RESPONSES, ...responses });
     await pressControl('직원 지정하기');
     await pressControl(/라떼러버/);
     await pressControl(/매장 직원/, 'radio');
@@ -185,6 +185,15 @@ describe('role', () => {
     await pressControl('변경하기');
 
     expect(api.getRequests(ROLE_ROUTE)[0]?.body).toEqual({ role: 'staff', storeId: 'store-1' });
+  });
+
+  test('an empty store picker opens the form for a new store', async () => {
+    await chooseStaffRole({ 'GET /stores': buildPage([]) });
+    await pressControl('매장 선택');
+
+    await pressControl('매장 추가');
+
+    expect(await screen.findByText('매장명')).toBeOnTheScreen();
   });
 
   test('a missing store does not block another role', async () => {

@@ -178,6 +178,15 @@ describe('the hours editor', () => {
     );
   });
 
+  test('discards a time that was not applied', async () => {
+    await renderForm();
+    await pressControl(/금요일/);
+    await enterText('마감', '230');
+    await pressControl('닫기');
+    await pressControl(/금요일/);
+    expect(screen.getByDisplayValue('22:00')).toBeOnTheScreen();
+  });
+
   test('refuses a time that does not exist', async () => {
     await renderForm();
     await pressControl(/금요일/);
