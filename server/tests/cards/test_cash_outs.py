@@ -3,6 +3,7 @@ from functools import partial
 
 import pytest
 
+from hanjan.models.cards import Card
 from hanjan.models.cash_outs import CashOut
 from tests.factories.core import CardFactory
 from tests.support.concurrency import run_concurrently
@@ -153,3 +154,16 @@ def test_rejection_for_a_deleted_card_credits_a_new_card(
     operator_client.post(f"/admin/cash-outs/{cash_out['id']}/reject", {"reason": "예금주 불일치"})
 
     assert [card["balance"] for card in member_client.get("/cards").json["items"]] == [20_000]
+
+
+def test_card_that_a_refund_created_can_be_cashed_out_after_spending(
+    request_cash_out, pay_in_store, member, member_client, staff_client
+):
+    deleted_card = CardFactory(owner=member, balance=50_000)
+    receipt = pay_in_store(deleted_card, 50_000)
+    member_client.delete(f"/cards/{deleted_card.id}")
+    staff_client.post(f"/staff/payments/{receipt['id']}/refund")
+    [new_card] = list_rows(Card, owner_id=member.id, is_main=True)
+    pay_in_store(new_card, 30_000)
+
+    assert request_cash_out(new_card).status_code == 201

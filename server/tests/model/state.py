@@ -53,7 +53,7 @@ class Card:
         base_balance = running_balance = 0
         for entry in self.entries:
             running_balance += entry.amount
-            if entry.amount > 0 and entry.kind != "refund":
+            if entry.amount > 0 and (entry.kind != "refund" or entry is self.entries[0]):
                 base_balance = running_balance
         return base_balance * (40 if base_balance > 10_000 else 20) // 100
 

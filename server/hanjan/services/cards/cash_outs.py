@@ -112,9 +112,16 @@ def _sum_spending_since_latest_credit(card: Card) -> int:
         .limit(1)
         .scalar_subquery()
     )
+    # A card that was created to take a refund has no other credit.
+    first_refund_sequence_number = (
+        select(func.min(credit.sequence_number))
+        .where(credit.card_id == card.id, credit.type == TransactionType.REFUND)
+        .scalar_subquery()
+    )
+    base_sequence_number = func.coalesce(latest_credit_sequence_number, first_refund_sequence_number)
     net_amount = select(func.sum(CardTransaction.amount)).where(
         CardTransaction.card_id == card.id,
-        CardTransaction.sequence_number > latest_credit_sequence_number,
+        CardTransaction.sequence_number > base_sequence_number,
         CardTransaction.type.not_in((*TOPUP_TYPES, TransactionType.TOPUP_CANCEL)),
     )
     return -(db.session.scalar(net_amount) or 0)
