@@ -35,7 +35,7 @@ export interface PushGateway {
 const RECONNECT_DELAY_MS = 5_000;
 
 type ChangeSocket = Socket<
-  { change: (message: ChangeMessage) => void },
+  { changes: (messages: ChangeMessage[]) => void },
   { subscribe_store: (payload: { storeId: string }) => void }
 >;
 
@@ -65,8 +65,10 @@ export function createSocketPushGateway(apiUrl: string): PushGateway {
       clearTimeout(reconnectTimer);
     },
     onMessage(handler) {
-      socket.on('change', handler);
-      return () => socket.off('change', handler);
+      const handleEach = (messages: ChangeMessage[]) =>
+        messages.forEach((message) => handler(message));
+      socket.on('changes', handleEach);
+      return () => socket.off('changes', handleEach);
     },
     onConnectionChange(handler) {
       const reportState = () => handler(socket.connected);

@@ -23,6 +23,15 @@ function createRegisteredGateway() {
   return gateway;
 }
 
+test('each change of an event is a message of its own', () => {
+  const handler = jest.fn();
+  createRegisteredGateway().onMessage(handler);
+
+  mockSocket.emit('changes', [{ topic: 'card' }, { topic: 'reward' }]);
+
+  expect(handler.mock.calls).toEqual([[{ topic: 'card' }], [{ topic: 'reward' }]]);
+});
+
 test('a renewed token is kept without opening a second connection', () => {
   createRegisteredGateway().register('token-2');
 

@@ -20,7 +20,7 @@ from hanjan.services.accounts.sessions import find_socket_session, register_sock
 from hanjan.services.events import get_store_room, get_user_room
 
 MAX_MESSAGE_BYTES = 4096
-# Short, because a payment publishes up to ten events and each is tried twice.
+# Short, because a request can publish to several rooms and each is tried twice.
 PUBLISH_TIMEOUTS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 
 

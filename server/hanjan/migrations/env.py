@@ -1,14 +1,15 @@
 from typing import Literal
 
 from alembic import context
+from sqlalchemy import DateTime
 
 from hanjan.extensions import db
-from hanjan.models.base import JSON_TYPE, UtcDateTime
+from hanjan.models.base import JSON_TYPE
 
 
 def render_item(item_type: str, item: object, _context: object) -> str | Literal[False]:
     """Write plain SQLAlchemy types, so that a revision does not depend on the current models."""
-    if item_type == "type" and isinstance(item, UtcDateTime):
+    if item_type == "type" and isinstance(item, DateTime):
         return "sa.DateTime(timezone=True)"
     if item_type == "type" and isinstance(item, type(JSON_TYPE)):
         return "postgresql.JSONB()"

@@ -16,7 +16,7 @@ JSON_TYPE = JSON(none_as_null=True).with_variant(JSONB(none_as_null=True), "post
 
 
 class UtcDateTime(TypeDecorator[datetime]):
-    """An aware datetime on every dialect; SQLite stores no offset."""
+    """An aware datetime for SQLite, which stores no offset."""
 
     impl = DateTime(timezone=True)
     cache_ok = True
@@ -28,8 +28,9 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value and value.replace(tzinfo=value.tzinfo or UTC)
 
 
+DATETIME_TYPE = DateTime(timezone=True).with_variant(UtcDateTime, "sqlite")
 # Evaluated at each execution, for the statements of frequent requests, which are built only once.
-CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=UtcDateTime)
+CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DATETIME_TYPE)
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -40,7 +41,7 @@ class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False, repr=Fals
     metadata = metadata
     type_annotation_map: ClassVar = {
         str: Text,
-        datetime: UtcDateTime,
+        datetime: DATETIME_TYPE,
         enum.Enum: Enum(enum.Enum, native_enum=False, length=40, values_callable=list_enum_values),
         JsonObject: JSON_TYPE,
         list[JsonObject]: JSON_TYPE,

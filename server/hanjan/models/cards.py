@@ -1,10 +1,12 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from hanjan.models.auto_topups import AutoTopup
 from hanjan.models.base import Entity, define_foreign_key, define_partial_index
 from hanjan.models.stores import Store
 
@@ -62,6 +64,17 @@ class Card(Entity, kw_only=True):
     pin_hash: Mapped[str | None] = mapped_column(default=None)
     verification_hash: Mapped[str | None] = mapped_column(default=None)
     sold_at: Mapped[datetime | None] = mapped_column(default=None)
+
+    if TYPE_CHECKING:
+        # None unless threshold auto top-up is on. Mapped below, since it refers to `Card.id`.
+        auto_topup_threshold: Mapped[int | None] = mapped_column(init=False)
+
+
+# A card's lock loads it, which saves each payment a query.
+Card.auto_topup_threshold = column_property(
+    select(AutoTopup.threshold).where(AutoTopup.card_id == Card.id, AutoTopup.enabled).scalar_subquery(),
+    deferred=True,
+)
 
 
 class TransactionType(StrEnum):

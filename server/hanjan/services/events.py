@@ -1,6 +1,7 @@
 """Live updates. A message only says what changed; the app refetches it."""
 
 from enum import StrEnum
+from functools import partial
 from typing import cast
 from uuid import UUID
 
@@ -8,8 +9,9 @@ import socketio
 from flask import current_app
 
 from hanjan.services.after_commit import call_after_commit
+from hanjan.services.transaction_state import get_transaction_state
 
-CHANGE_EVENT = "change"
+CHANGES_EVENT = "changes"
 
 
 class Topic(StrEnum):
@@ -57,9 +59,12 @@ def close_socket(socket_id: str) -> None:
 
 
 def _publish_change(room: str | None, **fields: object) -> None:
-    message = {name: str(value) for name, value in fields.items() if value is not None}
-    publisher = _get_publisher()
-    call_after_commit(lambda: publisher.emit(CHANGE_EVENT, message, to=room))
+    """A transaction sends each room one event, which lists its changes."""
+    changes_by_room = get_transaction_state("changes_by_room")
+    if room not in changes_by_room:
+        changes_by_room[room] = []
+        call_after_commit(partial(_get_publisher().emit, CHANGES_EVENT, changes_by_room[room], to=room))
+    changes_by_room[room].append({name: str(value) for name, value in fields.items() if value is not None})
 
 
 def _get_publisher() -> socketio.Server:

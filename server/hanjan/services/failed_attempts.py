@@ -14,6 +14,7 @@ from hanjan.errors.common import RateLimitedError
 from hanjan.extensions import db
 from hanjan.models.failed_attempts import FailedAttempt
 from hanjan.services.credentials import hash_credential
+from hanjan.services.queries import execute_core
 
 BLOCKED_UNTIL_QUERY = (
     select(FailedAttempt.expires_at)
@@ -81,5 +82,5 @@ def _get_wait_seconds(limit: FailureLimit, own_attempt_id: UUID | None = None) -
         "own_attempt_id": own_attempt_id,
         "allowed_count": limit.max_failure_count - 1,
     }
-    blocked_until = db.session.scalar(BLOCKED_UNTIL_QUERY, values)
+    blocked_until = execute_core(BLOCKED_UNTIL_QUERY, values).scalar()
     return math.ceil((blocked_until - current_time).total_seconds()) if blocked_until else 0

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, update
+from sqlalchemy import bindparam, delete, insert, update
 from sqlalchemy.exc import IntegrityError
 
 from hanjan.clock import get_current_time
@@ -15,28 +15,29 @@ from hanjan.errors.idempotency import (
 )
 from hanjan.errors.payments import PaymentTimeoutError
 from hanjan.extensions import db
-from hanjan.models.base import JsonObject
+from hanjan.models.base import CURRENT_TIME, JsonObject
 from hanjan.models.idempotency import IdempotencyKey, RequestState
+from hanjan.services.queries import execute_core
 
 # Well above the payment gateway's timeout, so that only a crashed request reaches it.
 ABANDONED_REQUEST_AGE = timedelta(seconds=60)
 KEY_RETENTION = timedelta(days=30)
 
+INSERT_KEY = insert(IdempotencyKey).values(created_at=CURRENT_TIME)
 COMPLETE_PENDING_KEYS = (
     update(IdempotencyKey)
     .where(IdempotencyKey.state == RequestState.PENDING)
     .values(state=RequestState.COMPLETED, status_code=bindparam("result_status"), body=bindparam("result"))
-    .execution_options(synchronize_session=False, dml_strategy="core_only")
 )
 COMPLETE_ONE_KEY = COMPLETE_PENDING_KEYS.where(
     IdempotencyKey.user_id == bindparam("owner_id"), IdempotencyKey.key == bindparam("request_key")
-).returning(IdempotencyKey.key)
+)
 
 
 def claim_key(user_id: UUID, key: str, operation: str, request_hash: str) -> IdempotencyKey | None:
     """Start the transaction of a request, or return the completed earlier request with this key."""
     earlier_request = _insert_key(
-        IdempotencyKey(user_id=user_id, key=key, operation=operation, request_hash=request_hash)
+        user_id, key, RequestState.PENDING, operation=operation, request_hash=request_hash
     )
     if earlier_request is None:
         return None
@@ -52,7 +53,7 @@ def claim_key(user_id: UUID, key: str, operation: str, request_hash: str) -> Ide
 def store_result(user_id: UUID, key: str, status_code: int, body: JsonObject) -> bool:
     """Complete a pending key. Return False if it is not pending, as after `fail_abandoned_requests`."""
     values = {"owner_id": user_id, "request_key": key, "result_status": int(status_code), "result": body}
-    return db.session.scalar(COMPLETE_ONE_KEY, values) is not None
+    return execute_core(COMPLETE_ONE_KEY, values).rowcount == 1
 
 
 def look_up_key(user_id: UUID, key: str) -> IdempotencyKey:
@@ -61,7 +62,7 @@ def look_up_key(user_id: UUID, key: str) -> IdempotencyKey:
     A client that reads "not found" pays again under a new key, so the first request must not run
     if it is only delayed.
     """
-    request = _insert_key(IdempotencyKey(user_id=user_id, key=key, state=RequestState.VOIDED))
+    request = _insert_key(user_id, key, RequestState.VOIDED)
     db.session.commit()
     if request is None or request.state is RequestState.VOIDED:
         raise NotFoundError(IdempotencyKey.__name__)
@@ -73,7 +74,7 @@ def fail_abandoned_requests() -> None:
     error = PaymentTimeoutError()
     is_abandoned = IdempotencyKey.created_at < get_current_time() - ABANDONED_REQUEST_AGE
     values = {"result_status": int(error.status), "result": error.to_body()}
-    db.session.execute(COMPLETE_PENDING_KEYS.where(is_abandoned), values)
+    execute_core(COMPLETE_PENDING_KEYS.where(is_abandoned), values)
 
 
 def purge_expired_keys() -> None:
@@ -87,17 +88,14 @@ def delete_user_keys(user_id: UUID) -> None:
     db.session.execute(delete(IdempotencyKey).where(IdempotencyKey.user_id == user_id))
 
 
-def _insert_key(new_key: IdempotencyKey) -> IdempotencyKey | None:
-    """Insert `new_key` as the transaction's first write, or return the row that already has its key.
+def _insert_key(user_id: UUID, key: str, state: RequestState, **columns: str) -> IdempotencyKey | None:
+    """Insert the key as the transaction's first write, or return the row that already has it.
 
     The insert waits for an uncommitted request with the same key, which serializes duplicates.
     """
-    primary_key = (new_key.user_id, new_key.key)
-    db.session.add(new_key)
     try:
-        db.session.flush()
+        execute_core(INSERT_KEY, {"user_id": user_id, "key": key, "state": state, **columns})
     except IntegrityError:
         db.session.rollback()
-        return db.session.get_one(IdempotencyKey, primary_key)
-    db.session.expunge(new_key)
+        return db.session.get_one(IdempotencyKey, (user_id, key))
     return None

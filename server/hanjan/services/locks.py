@@ -6,20 +6,21 @@
 4. the store's pickup number.
 """
 
+from collections.abc import Mapping
 from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, event, select
-from sqlalchemy.orm import Session, SessionTransaction
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import undefer
 
 from hanjan.errors.common import AccountInactiveError, NotFoundError
 from hanjan.extensions import db
 from hanjan.models.accounts import User, UserStatus
 from hanjan.models.base import Entity
+from hanjan.services.transaction_state import get_transaction_state
 
 EntityT = TypeVar("EntityT", bound=Entity)
-
 
 LOCKED_ROWS_KEY = "locked_rows"
 
@@ -29,13 +30,28 @@ def lock_row(model: type[EntityT], row_id: UUID) -> EntityT:
 
     A row that this transaction has already locked cannot have changed, and takes no second query.
     """
-    locked_rows: dict[tuple[type[EntityT], UUID], EntityT] = db.session.info.setdefault(LOCKED_ROWS_KEY, {})
-    if (model, row_id) not in locked_rows:
-        row: EntityT | None = db.session.scalar(_select_for_update(model), {"row_id": row_id})
-        if row is None:
-            raise NotFoundError(model.__name__)
-        locked_rows[model, row_id] = row
-    return locked_rows[model, row_id]
+    locked_row: EntityT | None = get_transaction_state(LOCKED_ROWS_KEY).get((model, row_id))
+    row = locked_row or lock_matching_row(_select_by_id_for_update(model), {"row_id": row_id})
+    if row is None:
+        raise NotFoundError(model.__name__)
+    return row
+
+
+def select_for_update(model: type[EntityT]) -> Select[EntityT]:
+    """Start a query for `lock_matching_row`."""
+    return (
+        select(model)
+        .with_for_update(key_share=True, of=model)
+        .options(undefer("*"))
+        .execution_options(populate_existing=True)
+    )
+
+
+def lock_matching_row(query: Select[EntityT], parameters: Mapping[str, object]) -> EntityT | None:
+    row = db.session.scalar(query, parameters)
+    if row is not None:
+        get_transaction_state(LOCKED_ROWS_KEY)[type(row), row.id] = row
+    return row
 
 
 def lock_user(user_id: UUID) -> User:
@@ -55,16 +71,5 @@ def lock_users(*user_ids: UUID) -> dict[UUID, User]:
 
 
 @cache
-def _select_for_update(model: type[Entity]) -> Select[Any]:
-    return (
-        select(model)
-        .where(model.id == bindparam("row_id"))
-        .with_for_update(key_share=True, of=model)
-        .execution_options(populate_existing=True)
-    )
-
-
-@event.listens_for(Session, "after_transaction_end")
-def _clear_locked_rows(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop(LOCKED_ROWS_KEY, None)
+def _select_by_id_for_update(model: type[Entity]) -> Select[Any]:
+    return select_for_update(model).where(model.id == bindparam("row_id"))

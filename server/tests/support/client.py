@@ -60,4 +60,4 @@ class ApiClient:
 
 def list_changes(socket):
     """Return the change messages that `socket` has received since the last call."""
-    return [packet["args"][0] for packet in socket.get_received()]
+    return [change for packet in socket.get_received() for change in packet["args"][0]]

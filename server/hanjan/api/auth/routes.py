@@ -8,7 +8,7 @@ from hanjan.api.auth.schemas import (
     SentCodeSchema,
     SignInRequestSchema,
 )
-from hanjan.api.common.access import allow_anonymous, get_current_session, require_role
+from hanjan.api.common.access import allow_anonymous, get_current_session, get_current_user, require_role
 from hanjan.api.common.blueprint import Blueprint
 from hanjan.extensions import db, limiter
 from hanjan.models.accounts import Role, UserSession
@@ -61,7 +61,7 @@ def verify_code(request: SignInRequest) -> Authentication:
 @blueprint.response(HTTPStatus.OK, AuthenticationSchema)
 def refresh_access_token() -> Authentication:
     """Renew the session for 30 days and get a new access token."""
-    renew_session(get_current_session().id)
+    renew_session(get_current_user().session_id)
     db.session.commit()
     return Authentication(get_current_session())
 
@@ -71,5 +71,5 @@ def refresh_access_token() -> Authentication:
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def sign_out() -> None:
     """End the session and close its sockets."""
-    revoke_sessions(UserSession.id == get_current_session().id)
+    revoke_sessions(UserSession.id == get_current_user().session_id)
     db.session.commit()

@@ -11,16 +11,20 @@ from marshmallow import Schema, fields
 from sqlalchemy import bindparam, select
 
 from hanjan.errors.common import ForbiddenError, InvalidInputError
-from hanjan.extensions import db, jwt
+from hanjan.extensions import jwt
 from hanjan.models.accounts import Role, User, UserSession
 from hanjan.models.stores import Store
-from hanjan.services.queries import get_row
+from hanjan.services.queries import execute_core, get_row
 
 View = Callable[..., Any]
 ViewT = TypeVar("ViewT", bound=View)
 
 ROLE_RANKS = {Role.MEMBER: 0, Role.STAFF: 1, Role.OPERATOR: 2}
-SESSION_QUERY = select(UserSession).where(UserSession.id == bindparam("session_id"))
+SESSION_USER_QUERY = (
+    select(User.id, User.role, User.store_id)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"))
+)
 
 
 class StaffStoreQuerySchema(Schema):
@@ -36,17 +40,29 @@ class AccessRule:
     minimum_role: Role | None
 
 
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    """The columns that access rules need. Few routes need the whole account."""
+
+    id: UUID
+    role: Role
+    store_id: UUID | None
+    session_id: UUID
+
+
 @jwt.user_lookup_loader
-def load_session(_header: dict[str, Any], claims: dict[str, Any]) -> UserSession | None:
-    return db.session.scalar(SESSION_QUERY, {"session_id": UUID(claims["sub"])})
+def find_authenticated_user(_header: dict[str, Any], claims: dict[str, Any]) -> AuthenticatedUser | None:
+    session_id = UUID(claims["sub"])
+    row = execute_core(SESSION_USER_QUERY, {"session_id": session_id}).first()
+    return AuthenticatedUser(row.id, row.role, row.store_id, session_id) if row else None
+
+
+def get_current_user() -> AuthenticatedUser:
+    return cast(AuthenticatedUser, flask_jwt_extended.get_current_user())
 
 
 def get_current_session() -> UserSession:
-    return cast(UserSession, flask_jwt_extended.get_current_user())
-
-
-def get_current_user() -> User:
-    return get_current_session().user
+    return get_row(UserSession, get_current_user().session_id)
 
 
 def allow_anonymous(view: ViewT) -> ViewT:
@@ -71,7 +87,7 @@ def require_role(minimum_role: Role) -> Callable[[View], View]:
     return decorate
 
 
-def resolve_staff_store_id(user: User, requested_store_id: UUID | None) -> UUID:
+def resolve_staff_store_id(user: AuthenticatedUser | User, requested_store_id: UUID | None) -> UUID:
     if user.role is Role.OPERATOR:
         if requested_store_id is None:
             raise InvalidInputError({"storeId": ["An operator must name the store."]})

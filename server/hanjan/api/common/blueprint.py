@@ -46,6 +46,11 @@ class Blueprint(flask_smorest.Blueprint):
         )
         super().add_url_rule(rule, endpoint, document_view(view_func), **options)
 
+    def arguments(self, schema_class: type[Schema], **options: Any) -> Callable[[View], View]:
+        """Instantiate the schema once. webargs would do so for each request."""
+        decorate: Callable[[View], View] = super().arguments(schema_class(), **options)
+        return decorate
+
     def require_store_staff(self, view: View) -> View:
         """The access rule of `/staff` routes. Passes the store that the caller acts on as `store_id`."""
 

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from hanjan.api.common.access import get_current_user, require_role
+from hanjan.api.common.access import get_current_session, get_current_user, require_role
 from hanjan.api.common.blueprint import Blueprint
 from hanjan.api.common.schemas import PageQuerySchema, define_page_schema
 from hanjan.api.gifts.schemas import GiftPreviewSchema, GiftRequestSchema, GiftSchema
@@ -37,7 +37,7 @@ def list_sent_gifts(page: PageRequest) -> Page[Gift]:
 @blueprint.response(HTTPStatus.OK, define_page_schema(GiftSchema))
 def list_received_gifts(page: PageRequest) -> Page[Gift]:
     """List the gifts that the member claimed or can claim."""
-    return queries.fetch_received_gifts(get_current_user(), page)
+    return queries.fetch_received_gifts(get_current_session().user, page)
 
 
 @blueprint.get("/gifts/<claim_code>")
@@ -45,7 +45,7 @@ def list_received_gifts(page: PageRequest) -> Page[Gift]:
 @blueprint.response(HTTPStatus.OK, GiftPreviewSchema)
 def get_gift_preview(claim_code: str) -> queries.GiftPreview:
     """Show a gift's state. Only its sender and its recipient see its contents."""
-    return queries.get_gift_preview(get_current_user(), claim_code)
+    return queries.get_gift_preview(get_current_session().user, claim_code)
 
 
 @blueprint.post("/gifts/<claim_code>/claim")

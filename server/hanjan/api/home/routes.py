@@ -38,4 +38,4 @@ class HomeSchema(ResponseSchema):
 @blueprint.response(HTTPStatus.OK, HomeSchema)
 def get_home() -> HomeOverview:
     """Get all that the Home screen shows, in one request."""
-    return get_home_overview(get_current_user())
+    return get_home_overview(get_current_user().id)

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from marshmallow import fields
 
 from hanjan.api.cards.schemas import BankAccountSchema
-from hanjan.api.common.access import get_current_user, require_role
+from hanjan.api.common.access import get_current_session, get_current_user, require_role
 from hanjan.api.common.blueprint import Blueprint
 from hanjan.api.common.schemas import RequestSchema, ResponseSchema
 from hanjan.api.me.schemas import UserSchema
@@ -31,7 +31,7 @@ class DeletionRequestSchema(RequestSchema):
 @blueprint.response(HTTPStatus.OK, DeletionPreviewSchema)
 def preview_my_deletion() -> DeletionPreview:
     """Get what blocks the deletion of the account, and the balance that it would pay out."""
-    return get_deletion_preview(get_current_user())
+    return get_deletion_preview(get_current_session().user)
 
 
 @blueprint.delete("/me")

@@ -42,9 +42,10 @@ def get_my_account() -> UserSession:
 @blueprint.response(HTTPStatus.OK, CurrentUserSchema)
 def update_my_account(update: ProfileUpdate) -> UserSession:
     """Change the nickname or settings."""
-    update_profile(get_current_session(), update)
+    session = get_current_session()
+    update_profile(session, update)
     db.session.commit()
-    return get_current_session()
+    return session
 
 
 @blueprint.post("/me/identifiers")

@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import fields
 
-from hanjan.api.common.access import get_current_session
+from hanjan.api.common.access import get_current_user
 from hanjan.api.common.fields import Digits, Identifier, MediaUrl, Text
 from hanjan.api.common.schemas import RequestSchema, ResponseSchema
 from hanjan.models.accounts import Level, Role, UserSession, UserStatus
@@ -77,5 +77,5 @@ class DeviceSessionSchema(ResponseSchema):
     created_at = fields.AwareDateTime()
     last_used_at = fields.AwareDateTime()
     is_current = fields.Function(
-        lambda session: session.id == get_current_session().id, metadata={"type": "boolean"}
+        lambda session: session.id == get_current_user().session_id, metadata={"type": "boolean"}
     )

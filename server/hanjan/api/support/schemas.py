@@ -8,8 +8,9 @@ from hanjan.api.common.schemas import PageQuerySchema, RequestSchema, ResponseSc
 from hanjan.api.me.schemas import UserSchema
 from hanjan.api.orders.schemas import OrderSummarySchema
 from hanjan.models.accounts import Role
+from hanjan.services.cards.numbers import CARD_NUMBER_LENGTH
 from hanjan.services.support.corrections import PhoneReplacement, RoleAssignment, StampAdjustment
-from hanjan.services.support.lookup import CARD_NUMBER_LENGTH, MemberSearch
+from hanjan.services.support.lookup import MemberSearch
 
 MAX_REASON_LENGTH = 200
 MAX_STAMP_CHANGE = 24

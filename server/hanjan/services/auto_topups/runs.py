@@ -124,7 +124,7 @@ def _find_applicable_setting(run: AutoTopupRun, card: Card) -> AutoTopup | None:
 
 
 def _is_still_needed(auto_topup: AutoTopup, card: Card) -> bool:
-    return auto_topup.mode is AutoTopupMode.MONTHLY or is_below_threshold(auto_topup, card)
+    return auto_topup.mode is AutoTopupMode.MONTHLY or is_below_threshold(card)
 
 
 def _get_remaining_daily_amount(user_id: UUID) -> int:

@@ -8,12 +8,7 @@ from hanjan.clock import get_current_date, get_seoul_date
 from hanjan.extensions import db
 from hanjan.models.auto_topups import AutoTopup, AutoTopupRun, RunStatus
 from hanjan.models.cards import Card, CardStatus
-from hanjan.services.auto_topups.settings import (
-    SETTING_QUERY,
-    disable_auto_topup,
-    find_auto_topup,
-    get_next_run_date,
-)
+from hanjan.services.auto_topups.settings import disable_auto_topup, find_auto_topup, get_next_run_date
 from hanjan.services.cards.ownership import lock_card_and_owner
 from hanjan.services.events import Topic, publish_to_user
 from hanjan.services.jobs import enqueue_task, process_each
@@ -23,17 +18,14 @@ RUN_AUTO_TOPUP_TASK = "auto_topups.run"
 
 def record_threshold_run(card: Card) -> None:
     """Call it in the transaction of a payment, after the debit, with the card's lock held."""
-    if card.owner_id is None:
+    if card.owner_id is None or not is_below_threshold(card) or _has_unresolved_run(card):
         return
-    auto_topup = db.session.scalar(
-        SETTING_QUERY, {"card_id": card.id}, execution_options={"autoflush": False}
-    )
-    if auto_topup and is_below_threshold(auto_topup, card) and not _has_unresolved_run(card):
+    if auto_topup := find_auto_topup(card.id):
         _record_run(auto_topup, card.owner_id)
 
 
-def is_below_threshold(auto_topup: AutoTopup, card: Card) -> bool:
-    return auto_topup.enabled and auto_topup.threshold is not None and card.balance < auto_topup.threshold
+def is_below_threshold(card: Card) -> bool:
+    return card.auto_topup_threshold is not None and card.balance < card.auto_topup_threshold
 
 
 def record_due_monthly_runs() -> None:

@@ -1,5 +1,6 @@
 from hanjan.services.credentials import generate_digits
 
+CARD_NUMBER_LENGTH = 16
 ISSUER_PREFIX = "88"
 
 

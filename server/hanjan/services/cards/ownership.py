@@ -2,17 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hanjan.clock import get_current_time
 from hanjan.errors.cards import CardClosedError, CardFrozenError
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
+from hanjan.models.accounts import User
 from hanjan.models.cards import Card, CardDesign, CardKind, CardStatus
 from hanjan.services.cards.numbers import generate_card_number
 from hanjan.services.events import Topic, publish_to_user
-from hanjan.services.locks import lock_row, lock_user
+from hanjan.services.locks import lock_matching_row, lock_row, lock_user, select_for_update
 from hanjan.services.queries import get_row
+
+CARD_BY_NUMBER_QUERY = select_for_update(Card).where(Card.number == bindparam("number"))
+OWNER_BY_NUMBER_QUERY = select_for_update(User).join(Card).where(Card.number == bindparam("number"))
 
 
 def get_owned_card(user_id: UUID, card_id: UUID) -> Card:
@@ -25,11 +29,14 @@ def lock_owned_card(user_id: UUID, card_id: UUID) -> Card:
 
 def lock_card_and_owner(card_id: UUID) -> Card:
     """Take both locks in order, for a caller that starts from the card."""
-    owner_id = get_row(Card, card_id).owner_id
-    if owner_id is not None:
-        lock_user(owner_id)
-    card = lock_row(Card, card_id)
-    if card.owner_id is not None and owner_id is None:
+    lock_card_and_owner_by_number(get_row(Card, card_id).number)
+    return lock_row(Card, card_id)
+
+
+def lock_card_and_owner_by_number(number: str) -> Card | None:
+    owner = lock_matching_row(OWNER_BY_NUMBER_QUERY, {"number": number})
+    card = lock_matching_row(CARD_BY_NUMBER_QUERY, {"number": number})
+    if owner is None and card is not None and card.owner_id is not None:
         # It was registered between the two reads. An owner never changes after that.
         lock_user(card.owner_id)
     return card

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import defer
@@ -20,8 +21,9 @@ from hanjan.services.orders.history import OrderSummary, list_current_orders
 from hanjan.services.rewards.coupons import match_active_coupons
 
 MAX_RECOMMENDATION_COUNT = 6
-CARD_AND_COUNTS_QUERY = (
+ACCOUNT_QUERY = (
     select(
+        User,
         Card,
         select(func.count()).where(Coupon.user_id == User.id, match_active_coupons()).scalar_subquery(),
         select(func.count())
@@ -53,9 +55,9 @@ class HomeOverview:
     recommendations: Sequence[MenuItem]
 
 
-def get_home_overview(user: User) -> HomeOverview:
-    main_card, coupon_count, unread_count = db.session.execute(
-        CARD_AND_COUNTS_QUERY, {"user_id": user.id}
+def get_home_overview(user_id: UUID) -> HomeOverview:
+    user, main_card, coupon_count, unread_count = db.session.execute(
+        ACCOUNT_QUERY, {"user_id": user_id}
     ).one()
     orders = list_current_orders(user.id)
     return HomeOverview(

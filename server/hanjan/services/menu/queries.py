@@ -9,6 +9,7 @@ from hanjan.errors.common import NotFoundError
 from hanjan.errors.menu import ItemSoldOutError
 from hanjan.extensions import db
 from hanjan.models.menu import MenuItem, SoldOutItem
+from hanjan.services.queries import execute_core
 
 VERSION_QUERY = select(
     func.coalesce(func.sum(MenuItem.revision), 0), func.coalesce(func.sum(MenuItem.sold_out_revision), 0)
@@ -32,7 +33,7 @@ class MenuVersion(NamedTuple):
 
 
 def get_menu_version() -> MenuVersion:
-    return MenuVersion(*db.session.execute(VERSION_QUERY).one())
+    return MenuVersion(*execute_core(VERSION_QUERY).one())
 
 
 def list_menu_items() -> Sequence[MenuItem]:

@@ -6,8 +6,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, exists, select, union_all
-from sqlalchemy.orm import Bundle
+from sqlalchemy import Executable, Row, bindparam, exists, select, union_all
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
@@ -17,18 +16,17 @@ from hanjan.models.orders import FINISHED_STATUSES, Order
 from hanjan.models.payments import Payment
 from hanjan.models.stores import Store
 from hanjan.services.orders.queue import QueueEstimate, estimate_placed_order
-from hanjan.services.queries import Page, PageRequest, fetch_page, get_row
+from hanjan.services.queries import Page, PageRequest, create_page, execute_core, get_row
 
 # Lists read less than half of an order's columns, as plain rows, which load faster than models.
-OrderSummary = Row[Any]
-SUMMARY_QUERY: Select[Any] = select(
-    Bundle(
-        "summary",
-        *(Order.id, Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
-        *(Order.store_id, Order.store_name, Order.items, (Order.subtotal - Order.discount).label("total")),
-        *(Order.mode, Order.plate, Order.delivery_address, Order.lat, Order.lng),
-    )
-)
+OrderSummary = Row[*tuple[Any, ...]]
+SUMMARY_QUERY = select(
+    *(Order.id, Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
+    *(Order.store_id, Order.store_name, Order.items, (Order.subtotal - Order.discount).label("total")),
+    *(Order.mode, Order.plate, Order.delivery_address, Order.lat, Order.lng),
+).order_by(Order.id.desc())
+FIRST_PAGE_QUERY = SUMMARY_QUERY.where(Order.user_id == bindparam("user_id")).limit(bindparam("row_count"))
+NEXT_PAGE_QUERY = FIRST_PAGE_QUERY.where(Order.id < bindparam("cursor"))
 
 
 @dataclass(frozen=True)
@@ -66,12 +64,14 @@ def get_order_detail(order: Order) -> OrderDetail:
 
 
 def fetch_order_page(user_id: UUID, page: PageRequest) -> Page[OrderSummary]:
-    return fetch_page(SUMMARY_QUERY.where(Order.user_id == user_id), page)
+    query = FIRST_PAGE_QUERY if page.cursor is None else NEXT_PAGE_QUERY
+    rows = execute_core(query, {"user_id": user_id, "cursor": page.cursor, "row_count": page.limit + 1})
+    return create_page(rows.all(), page)
 
 
 def list_current_orders(user_id: UUID) -> Sequence[OrderSummary]:
     """Return the member's open orders and latest finished one, newest first, in one query."""
-    return db.session.scalars(_select_current_orders(), {"user_id": user_id}).all()
+    return execute_core(_select_current_orders(), {"user_id": user_id}).all()
 
 
 def has_ordered_from_store(user_id: UUID, store_id: UUID) -> bool:
@@ -81,10 +81,10 @@ def has_ordered_from_store(user_id: UUID, store_id: UUID) -> bool:
 
 
 @cache
-def _select_current_orders() -> Select[OrderSummary]:
+def _select_current_orders() -> Executable:
     order_ids = select(Order.id).where(Order.user_id == bindparam("user_id")).correlate(None)
     last_finished_id = order_ids.where(Order.status.in_(FINISHED_STATUSES)).order_by(Order.id.desc()).limit(1)
     current_ids = union_all(
         order_ids.where(Order.closed_at.is_(None)), select(last_finished_id.scalar_subquery())
     )
-    return SUMMARY_QUERY.where(Order.id.in_(current_ids)).order_by(Order.id.desc())
+    return SUMMARY_QUERY.where(Order.id.in_(current_ids))

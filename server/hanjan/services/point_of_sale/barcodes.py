@@ -4,9 +4,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import load_only
-
 from hanjan.errors.point_of_sale import BarcodeInvalidError
 from hanjan.extensions import db
 from hanjan.models.accounts import User
@@ -16,7 +13,8 @@ from hanjan.models.payment_codes import PaymentCode
 from hanjan.models.stores import Store
 from hanjan.services.audit_log.recording import require_other_user
 from hanjan.services.cards.limits import MAX_TOTAL_BALANCE, get_remaining_allowance
-from hanjan.services.cards.ownership import lock_card_and_owner, require_usable_card
+from hanjan.services.cards.numbers import CARD_NUMBER_LENGTH
+from hanjan.services.cards.ownership import lock_card_and_owner_by_number, require_usable_card
 from hanjan.services.cards.physical import is_verification_value_valid
 from hanjan.services.failed_attempts import FailureLimit, record_failure, require_below_limit
 from hanjan.services.point_of_sale.payment_codes import CODE_LENGTH, find_payment_code, reserve_payment_code
@@ -28,10 +26,8 @@ from hanjan.services.rewards.coupons import (
 )
 from hanjan.services.sales.paying import require_card_accepted
 
-CARD_NUMBER_LENGTH = 16
 MAX_WRONG_GUESS_COUNT = 10
 WRONG_GUESS_WINDOW = timedelta(minutes=10)
-CARD_QUERY = select(Card).where(Card.number == bindparam("number")).options(load_only(Card.owner_id))
 
 
 @dataclass(frozen=True)
@@ -94,10 +90,9 @@ def get_scanned_coupon(cashier: Cashier, barcode: str) -> Coupon:
 def authorize_card(cashier: Cashier, barcode: str) -> AuthorizedCard:
     """Lock the barcode's card and its owner, check that the store can use it, and reserve its code."""
     require_card_accepted(cashier.store)
-    card = db.session.scalar(CARD_QUERY, {"number": barcode[:CARD_NUMBER_LENGTH]})
+    card = lock_card_and_owner_by_number(barcode[:CARD_NUMBER_LENGTH])
     if card is None:
         raise BarcodeInvalidError
-    card = lock_card_and_owner(card.id)
     code = _verify_proof(cashier, card, barcode)
     require_other_user(cashier.staff_id, card.owner_id)
     require_usable_card(card)

@@ -15,7 +15,7 @@ from hanjan.extensions import db
 from hanjan.models.cards import Card, CardKind, CardTransaction, TransactionType
 from hanjan.models.store_payments import StorePayment
 from hanjan.models.stores import Store
-from hanjan.services.queries import Page, PageRequest
+from hanjan.services.queries import Page, PageRequest, create_page
 
 
 class ReceiptKind(StrEnum):
@@ -104,8 +104,7 @@ def fetch_store_receipts(store_id: UUID, page: PageRequest) -> Page[Receipt]:
         *_list_payment_receipts(*payment_conditions, limit=page.limit + 1),
         *_list_topup_receipts(*topup_conditions, limit=page.limit + 1),
     ]
-    items = sorted(receipts, key=lambda receipt: receipt.id, reverse=True)[: page.limit]
-    return Page(items, next_cursor=items[-1].id if len(receipts) > page.limit else None)
+    return create_page(sorted(receipts, key=lambda receipt: receipt.id, reverse=True), page)
 
 
 def _list_payment_receipts(*conditions: ColumnElement[bool], limit: int) -> Sequence[Receipt]:

@@ -24,7 +24,7 @@ from hanjan.models.orders import Order
 from hanjan.models.reports import FIGURE_NAMES
 from hanjan.models.store_payments import StorePayment
 
-TOPUP_TYPES = (TransactionType.TOPUP, TransactionType.AUTO_TOPUP, TransactionType.TOPUP_CANCEL)
+NET_TOPUP_TYPES = (TransactionType.TOPUP, TransactionType.AUTO_TOPUP, TransactionType.TOPUP_CANCEL)
 ZERO = literal_column("0", BigInteger)
 ONE = literal_column("1", BigInteger)
 
@@ -77,7 +77,7 @@ def _get_refund_figures(model: SaleModel) -> FigureColumns:
 
 
 def _get_ledger_figures() -> FigureColumns:
-    is_topup = CardTransaction.type.in_(TOPUP_TYPES)
+    is_topup = CardTransaction.type.in_(NET_TOPUP_TYPES)
     return {
         "topup_count": case((is_topup, case((CardTransaction.amount > 0, ONE), else_=-ONE)), else_=ZERO),
         "topup_amount": case((is_topup, CardTransaction.amount), else_=ZERO),

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from hanjan.extensions import db
 from hanjan.models.stores import Store
 from hanjan.services.menu.queries import list_sold_out_item_ids
-from hanjan.services.queries import get_row
+from hanjan.services.queries import execute_core, get_row
 from hanjan.services.stores.hours import get_pause_end, is_store_taking_orders
 
 VERSION_QUERY = select(func.sum(Store.revision))
@@ -23,7 +23,7 @@ class StoreState:
 
 
 def get_stores_version() -> int:
-    return db.session.scalar(VERSION_QUERY) or 0
+    return execute_core(VERSION_QUERY).scalar() or 0
 
 
 def list_active_stores() -> Sequence[Store]:

@@ -11,10 +11,10 @@ from hanjan.models.accounts import Role, User, UserStatus
 from hanjan.models.card_batches import CardBatch
 from hanjan.models.cards import Card, CardStatus
 from hanjan.models.stores import Store
+from hanjan.services.cards.numbers import CARD_NUMBER_LENGTH
 from hanjan.services.queries import Page, PageRequest, fetch_page, get_row
 from hanjan.services.rewards.coupons import count_active_coupons
 
-CARD_NUMBER_LENGTH = 16
 MAX_LISTED_CARD_COUNT = 100
 
 
