@@ -8,14 +8,25 @@ import { i18n } from '@/lib/i18n';
 
 import { writeContactSheets } from './contactSheets';
 import { expect, test } from './fixtures';
+import { emulateFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 700;
 
-const VARIANTS = [
-  { id: 'ko-light', locale: 'ko', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { id: 'en-dark', locale: 'en', colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+const DEFAULT_VARIANTS = [
+  { id: 'ko-light', locale: 'ko', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+  { id: 'en-dark', locale: 'en', colorScheme: 'dark', viewport: SMALL_PHONE_VIEWPORT },
 ] as const;
+const LARGE_TEXT_VARIANTS = [
+  { id: 'large-text', locale: 'ko', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+] as const;
+
+/** Set E2E_FONT_SCALE to 2 to capture every screen and state at 200% font size instead. */
+const FONT_SCALE = Number(process.env.E2E_FONT_SCALE ?? 1);
+const VARIANTS = FONT_SCALE === 1 ? DEFAULT_VARIANTS : LARGE_TEXT_VARIANTS;
 
 export interface ScreenCapture {
   name: string;
@@ -36,6 +47,7 @@ export function captureScreens(area: string, captures: ScreenCapture[]): void {
 
       for (const { name, show } of variantCaptures) {
         test(name, async ({ page }) => {
+          if (FONT_SCALE !== 1) await emulateFontScale(page, FONT_SCALE);
           const pendingRequests = trackPendingRequests(page);
           await show(page, i18n.getFixedT(locale));
           await waitUntilSettled(page, pendingRequests);
