@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { BottomSheet, ErrorNotice, InlineNotice, ListRow, RowGroup } from '@/components/shared';
 import { useDeviceServices } from '@/hooks/app/useDeviceServices';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
-import type { PermissionFailure, PhotoSource, PickedFile } from '@/lib/device/types';
+import type { PhotoSource, PickedFile } from '@/lib/device/types';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera' },
@@ -35,24 +34,24 @@ export default function PhotoSheet({
   const colors = useColorTokens();
   const { photos, system } = useDeviceServices();
   const saving = useMutation({ mutationFn: savePhoto, onSuccess: () => sheetProps.onClose() });
-  const [failure, setFailure] = useState<{ source: PhotoSource; status: PermissionFailure }>();
-
-  async function pickPhoto(source: PhotoSource) {
-    const result = await photos.pickPhoto(source, maxWidth);
-    setFailure(result.status === 'granted' ? undefined : { source, status: result.status });
-    if (result.status === 'granted' && result.value) saving.mutate(result.value);
-  }
+  const picking = useMutation({
+    mutationFn: (source: PhotoSource) => photos.pickPhoto(source, maxWidth),
+    onSuccess(result) {
+      if (result.status === 'granted' && result.value) saving.mutate(result.value);
+    },
+  });
+  const isBusy = picking.isPending || saving.isPending;
 
   return (
     <BottomSheet {...sheetProps}>
-      {failure?.status === 'denied' && (
+      {picking.data?.status === 'denied' && (
         <InlineNotice
           message={t('account.photo.cameraDenied')}
           action={{ label: t('account.openSettings'), onPress: system.openSettings }}
         />
       )}
-      {failure?.status === 'unavailable' && (
-        <InlineNotice message={t(`account.photo.unavailable.${failure.source}`)} />
+      {picking.isSuccess && picking.data.status === 'unavailable' && (
+        <InlineNotice message={t(`account.photo.unavailable.${picking.variables}`)} />
       )}
       {saving.isError && (
         <ErrorNotice error={saving.error} onRetry={() => saving.mutate(saving.variables)} />
@@ -66,8 +65,8 @@ export default function PhotoSheet({
             key={source}
             icon={icon}
             title={t(`account.photo.${source}`)}
-            isDisabled={saving.isPending}
-            onPress={() => void pickPhoto(source)}
+            isDisabled={isBusy}
+            onPress={() => picking.mutate(source)}
           />
         ))}
         {hasPhoto && (
@@ -75,7 +74,7 @@ export default function PhotoSheet({
             icon="trash-2"
             tone="danger"
             title={t('account.photo.remove')}
-            isDisabled={saving.isPending}
+            isDisabled={isBusy}
             hasChevron={false}
             onPress={() => saving.mutate(null)}
           />

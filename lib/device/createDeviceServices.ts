@@ -5,17 +5,20 @@ import * as SecureStore from 'expo-secure-store';
 
 import { appStateService } from './appState';
 import { biometricsService } from './biometrics';
-import { browserService, linksService } from './browser';
+import { browserService } from './browser';
 import { contactsService } from './contacts';
 import { cryptoService } from './crypto';
 import { createBrightnessService, keepAwakeService } from './display';
-import { fileCacheService, filesService, sharingService } from './files';
+import { fileCacheService } from './fileCache';
+import { filesService } from './files';
+import { linksService } from './links';
 import { locationService } from './location';
 import { createNotificationsService } from './notifications';
 import { requestPermission } from './permissions';
 import { photosService } from './photos';
 import { createSocketPushGateway } from './pushGateway';
 import CameraScannerView from './scanner/CameraScannerView';
+import { sharingService } from './sharing';
 import { createSystemService } from './system';
 import type { DeviceServices } from './types';
 

@@ -1,30 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 
 import { trackSystemUi } from './appState';
-import type { DeviceServices, KeyValueStorage } from './types';
-
-function getCacheFile(key: string): File {
-  return new File(Paths.cache, key.replace(/\W/g, '_'));
-}
-
-export const fileCacheService: KeyValueStorage = {
-  async getItem(key) {
-    const file = getCacheFile(key);
-    return file.exists ? file.text() : null;
-  },
-  async setItem(key, value) {
-    const file = getCacheFile(key);
-    file.create({ overwrite: true });
-    file.write(value);
-  },
-  async removeItem(key) {
-    const file = getCacheFile(key);
-    if (file.exists) file.delete();
-  },
-};
+import type { DeviceServices } from './types';
 
 export const filesService: DeviceServices['files'] = {
   async pickFile(mimeType) {
@@ -32,19 +9,5 @@ export const filesService: DeviceServices['files'] = {
     if (!asset) return null;
     const { uri, name } = asset;
     return { uri, name, formPart: { uri, name, type: asset.mimeType ?? mimeType } };
-  },
-};
-
-export const sharingService: DeviceServices['sharing'] = {
-  // expo-sharing accepts only local files, so text goes through React Native's Share.
-  async shareText(message) {
-    const { action } = await trackSystemUi(Share.share({ message }));
-    return action === Share.dismissedAction ? 'dismissed' : 'shared';
-  },
-  async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(bytes);
-    await trackSystemUi(shareAsync(file.uri, { mimeType }));
   },
 };

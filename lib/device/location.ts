@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import { trackSystemUi } from './appState';
-import { readWithPermission } from './permissions';
+import { readFromDevice, readWithPermission } from './permissions';
 import type { Coordinates, DeviceServices } from './types';
 
 const MAX_POSITION_AGE_MS = 60_000;
@@ -16,7 +16,16 @@ async function readPosition(): Promise<Coordinates> {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
 export const locationService: DeviceServices['location'] = {
-  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
-  getPosition: () => readWithPermission(Location.requestForegroundPermissionsAsync, readPosition),
+  hasPermission,
+  // On Android a request pauses the app even if the permission is granted, and a query that reads
+  // the position on each return to the foreground would loop.
+  getPosition: async () =>
+    (await hasPermission())
+      ? readFromDevice(readPosition)
+      : readWithPermission(Location.requestForegroundPermissionsAsync, readPosition),
 };

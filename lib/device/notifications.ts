@@ -1,7 +1,23 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { i18n } from '@/lib/i18n';
 
 import { requestPermission } from './permissions';
 import type { DeviceServices } from './types';
+
+const CHANNEL_ID = 'orders';
+
+/** Without a channel, Android lists the notifications under "Miscellaneous" in its settings. */
+async function createImmediateTrigger(): Promise<Notifications.NotificationTriggerInput> {
+  if (Platform.OS !== 'android') return null;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('app.orderChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  });
+  return { channelId: CHANNEL_ID };
+}
 
 export function createNotificationsService(): DeviceServices['notifications'] {
   // Without a handler, the system drops a notification while the app is in the foreground.
@@ -24,7 +40,7 @@ export function createNotificationsService(): DeviceServices['notifications'] {
     async show({ title, body, orderId }) {
       await Notifications.scheduleNotificationAsync({
         content: { title, body, sound: true, data: { orderId } },
-        trigger: null,
+        trigger: await createImmediateTrigger(),
       });
     },
     onPress(listener) {

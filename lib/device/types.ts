@@ -5,7 +5,7 @@ import type { MapViewProps } from './map/types';
 import type { PushGateway } from './pushGateway';
 import type { ScannerViewProps } from './scanner/types';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 /** `denied` can be changed in Settings; `unavailable` means no hardware or a failing service. */
 export type PermissionFailure = 'denied' | 'unavailable';
@@ -40,7 +40,7 @@ export interface SharedFile {
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export interface LocalNotification {
+interface LocalNotification {
   title: string;
   body: string;
   orderId: string;

@@ -1,4 +1,4 @@
-import { fileCacheService } from '../files';
+import { fileCacheService } from '../fileCache';
 
 const KEY = 'tanstack-query-["stores"]';
 

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createNotificationsService } from '../notifications';
 
 const mockGetPermissions = jest.fn();
@@ -5,6 +7,8 @@ const mockSchedule = jest.fn();
 const mockGetLastResponse = jest.fn();
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync() {},
   setNotificationHandler() {},
   getPermissionsAsync: () => mockGetPermissions(),
   scheduleNotificationAsync: (request: unknown) => mockSchedule(request),
@@ -28,7 +32,7 @@ test('a notification is shown at once and carries its order', async () => {
 
   expect(mockSchedule).toHaveBeenCalledWith({
     content: { title: 'Ready', body: 'No. 7', sound: true, data: { orderId: 'order-1' } },
-    trigger: null,
+    trigger: Platform.OS === 'android' ? { channelId: 'orders' } : null,
   });
 });
 

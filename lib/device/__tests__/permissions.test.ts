@@ -5,6 +5,7 @@ import { createNotificationsService } from '../notifications';
 import { photosService } from '../photos';
 
 const mockRequestPermission = jest.fn<Promise<{ granted: boolean }>, []>();
+const mockGetPermission = jest.fn<Promise<{ granted: boolean }>, []>();
 const mockRead = jest.fn();
 const mockResize = jest.fn();
 
@@ -14,6 +15,7 @@ jest.mock('expo-contacts', () => ({
   ContactField: {},
 }));
 jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: () => mockGetPermission(),
   requestForegroundPermissionsAsync: () => mockRequestPermission(),
   getLastKnownPositionAsync: async () => null,
   getCurrentPositionAsync: () => mockRead(),
@@ -34,6 +36,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 beforeEach(() => {
+  mockGetPermission.mockResolvedValue({ granted: false });
   mockRequestPermission.mockResolvedValue({ granted: true });
   mockResize.mockReturnValue({
     renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///resized.jpg' }) }),
@@ -86,6 +89,14 @@ test('a granted location gives coordinates', async () => {
   });
 });
 
+test('a location permission that is already granted is not requested again', async () => {
+  mockGetPermission.mockResolvedValue({ granted: true });
+
+  await locationService.getPosition();
+
+  expect(mockRequestPermission).not.toHaveBeenCalled();
+});
+
 test.each([
   [4000, 512],
   [300, 300],
@@ -121,7 +132,7 @@ test.each([
 test('a permission dialog counts as system UI until it closes', async () => {
   mockRequestPermission.mockResolvedValue({ granted: false });
 
-  const request = locationService.getPosition();
+  const request = contactsService.listContacts();
 
   expect(appStateService.isSystemUiOpen()).toBe(true);
   await request;

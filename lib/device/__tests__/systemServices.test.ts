@@ -6,9 +6,12 @@ import { shareAsync } from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
-import { browserService, linksService } from '../browser';
+import { appStateService } from '../appState';
+import { browserService } from '../browser';
 import { createBrightnessService } from '../display';
-import { filesService, sharingService } from '../files';
+import { filesService } from '../files';
+import { linksService } from '../links';
+import { sharingService } from '../sharing';
 import { createSystemService } from '../system';
 
 const mockWrite = jest.fn();
@@ -83,6 +86,14 @@ test('a dismissed share sheet is reported', async () => {
   jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
 
   expect(await sharingService.shareText('link')).toBe('dismissed');
+});
+
+test('only on Android does a share sheet count as open after its request has resolved', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await sharingService.shareText('link');
+
+  expect(appStateService.isSystemUiOpen()).toBe(isAndroid);
 });
 
 test('a shared file is written to the cache first', async () => {
