@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ThemeProvider } from '@/components/shared';
@@ -39,7 +39,7 @@ export default function App({ config, services, initialNavigationState }: AppPro
     <AppRuntimeContext value={runtime}>
       <ThemeProvider preference={theme}>
         <GestureHandlerRootView>
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <RootNavigator initialState={initialNavigationState} />
             </KeyboardProvider>

@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const nativeColors = require('./constants/nativeColors.json');
 const en = require('./locales/en.json');
 const ko = require('./locales/ko.json');
 const { version } = require('./package.json');
@@ -34,7 +35,7 @@ module.exports = ({ projectRoot }) => ({
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getImagePath(projectRoot, 'adaptive-icon.png'),
-      backgroundColor: '#C4400F',
+      backgroundColor: nativeColors.primary,
     },
     intentFilters: [
       {
@@ -87,7 +88,7 @@ module.exports = ({ projectRoot }) => ({
     ],
     [
       'expo-notifications',
-      { icon: getImagePath(projectRoot, 'notification-icon.png'), color: '#C4400F' },
+      { icon: getImagePath(projectRoot, 'notification-icon.png'), color: nativeColors.primary },
     ],
     ['expo-secure-store', { faceIDPermission: ko.ios.NSFaceIDUsageDescription }],
     [
@@ -95,8 +96,8 @@ module.exports = ({ projectRoot }) => ({
       {
         image: getImagePath(projectRoot, 'splash.png'),
         imageWidth: 160,
-        backgroundColor: '#FAF6F1',
-        dark: { backgroundColor: '#15110E' },
+        backgroundColor: nativeColors.lightCanvas,
+        dark: { backgroundColor: nativeColors.darkCanvas },
       },
     ],
   ],

@@ -1,10 +1,14 @@
-/** The only file with colour values. `tailwind.config.js` derives its classes from it. */
+/**
+ * The theme's colours; `tailwind.config.js` derives its classes from them. Those of the app icon
+ * and the splash screen are JSON, because `app.config.js` cannot load TypeScript.
+ */
+import nativeColors from './nativeColors.json';
 
 // Tone numbers are CIELAB lightness. Components read the semantic tokens below, never a tone.
 const orange = {
   10: '#3A0A02',
   40: '#AA3600',
-  45: '#C4400F',
+  45: nativeColors.primary,
   70: '#FF8C5A',
   80: '#FFB695',
   90: '#FEDBCB',
@@ -30,7 +34,7 @@ const gold = {
 } as const;
 
 const neutral = {
-  5: '#15110E',
+  5: nativeColors.darkCanvas,
   10: '#211A15',
   20: '#362F2A',
   40: '#655D57',
@@ -56,7 +60,7 @@ const fixedColors = {
 
 const lightColors = {
   ...fixedColors,
-  canvas: '#FAF6F1',
+  canvas: nativeColors.lightCanvas,
   surface: neutral[100],
   surfaceMuted: neutral[95],
   border: neutral[90],
@@ -154,6 +158,11 @@ export const SHADOWS: Record<ColorSchemeName, Record<ShadowName, string | undefi
   },
   dark: { card: darkOutline, floating: darkOutline, primary: undefined, cardFace: darkOutline },
 };
+
+/** For fades: the keyword `transparent` is black, which would turn a gradient grey on iOS. */
+export function makeTransparent(hexColor: string): string {
+  return `${hexColor}00`;
+}
 
 function convertToChannels(hexColor: string): string {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16)).join(' ');

@@ -15,3 +15,9 @@ export const DURATIONS = {
 } as const;
 
 export const SHEET_SPRING = { damping: 24, stiffness: 260, mass: 1, overshootClamping: true };
+
+/** A style for an animated component whose colours or opacity show a selection. */
+export const SELECTION_FADE = {
+  transitionProperty: ['backgroundColor', 'borderColor', 'color', 'opacity'],
+  transitionDuration: `${DURATIONS.fade}ms`,
+};

@@ -52,8 +52,12 @@ export type NumeralVariant = Extract<TextVariant, `numeral${string}`>;
 /** Font scale limit for text in a box that cannot grow: the tab bar, a badge, a card face. */
 export const FIXED_BOX_FONT_SCALE = 1.2;
 
+/** Font scale limit for text that shares its row: a header's title, a tag, a segment. */
+export const COMPACT_FONT_SCALE = 1.5;
+
 /** Body text scales to 200%; text that is already large scales less, as system styles do. */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 34) return FIXED_BOX_FONT_SCALE;
-  return fontSize >= 20 ? 1.5 : 2;
+  if (fontSize >= 24) return COMPACT_FONT_SCALE;
+  return fontSize >= 17 ? 1.8 : 2;
 }

@@ -1,17 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
+import { makeTransparent } from '@/constants/colors';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
-
-/** Hexadecimal alpha. `transparent` is black, which would turn the gradient grey on iOS. */
-const ZERO_ALPHA = '00';
 
 /** Fades content into the canvas behind a floating bar, so that none shows below the bar. */
 export default function BottomFade({ height }: { height: number }) {
   const { canvas } = useColorTokens();
   return (
     <LinearGradient
-      colors={[canvas + ZERO_ALPHA, canvas]}
+      colors={[makeTransparent(canvas), canvas]}
       locations={[0, 0.45]}
       style={[styles.fade, { height }]}
     />

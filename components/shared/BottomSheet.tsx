@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_SPRING } from '@/constants/motion';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 
 import AppText from './AppText';
@@ -51,11 +52,11 @@ function SheetHeader({ title, subtitle, onClose }: BottomSheetProps) {
   return (
     <View className="flex-row items-center gap-3 px-5 pb-2 pt-1">
       <View className="flex-1">
-        <AppText variant="heading2" role="heading">
+        <AppText variant="heading2" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="bodySmall" color="textMuted">
+          <AppText variant="bodySmall" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

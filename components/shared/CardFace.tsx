@@ -86,14 +86,14 @@ export default function CardFace({
       {/* The empty view sets the minimum height, so that large text can make the face taller. */}
       <View className="w-full" style={{ aspectRatio: CARD_ASPECT_RATIO, marginRight: '-100%' }} />
       <View className={`w-full justify-between gap-2 ${isNarrowScreen ? 'p-4' : 'p-5'}`}>
-        <View className="max-w-[58%] flex-row items-center gap-1.5">
+        <View className="max-w-[51%] flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           {hasWordmark && <Wordmark fontSize={16} isWhite />}
           {isMain && <Tag label={t('common.card.main')} icon="star" tone="rewardSolid" />}
           {isFrozen && <Tag label={t('common.card.frozen')} icon="lock" tone="danger" />}
-          <FaceText text={name} className="shrink" />
+          <FaceText text={name} className="max-w-full" />
         </View>
         <View className="items-start gap-0.5">
-          <FaceText text={amountLabel} numberOfLines={2} className="max-w-[58%]" />
+          <FaceText text={amountLabel} numberOfLines={2} className="max-w-[55%]" />
           {amount !== undefined && (
             <AmountText
               amount={amount}

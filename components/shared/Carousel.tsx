@@ -1,9 +1,11 @@
 import { Children, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
+
+import ScalePressable from './ScalePressable';
 
 const PAGE_GAP = 12;
 
@@ -23,25 +25,24 @@ interface PageDotsProps {
   onSelect: (index: number) => void;
 }
 
+/** The dots are one button, which opens the next page: a single dot is too small to press. */
 function PageDots({ count, index, onSelect }: PageDotsProps) {
   const { t } = useTranslation();
+  const nextIndex = (index + 1) % count;
   return (
-    <View className="-mb-2 flex-row flex-wrap justify-center">
+    <ScalePressable
+      aria-label={t('common.page', { page: nextIndex + 1, total: count })}
+      hitSlop={10}
+      onPress={() => onSelect(nextIndex)}
+      className="-mb-2 h-6 flex-row items-center gap-1.5 self-center px-2"
+    >
       {Array.from({ length: count }, (_, dotIndex) => (
-        <Pressable
+        <View
           key={dotIndex}
-          role="button"
-          aria-label={t('common.page', { page: dotIndex + 1, total: count })}
-          hitSlop={{ top: 10, bottom: 10 }}
-          onPress={() => onSelect(dotIndex)}
-          className="h-6 w-6 items-center justify-center"
-        >
-          <View
-            className={`h-1.5 rounded-full ${dotIndex === index ? 'w-5 bg-primary' : 'w-1.5 bg-border-strong/50'}`}
-          />
-        </Pressable>
+          className={`h-1.5 rounded-full ${dotIndex === index ? 'w-5 bg-primary' : 'w-1.5 bg-border-strong/50'}`}
+        />
       ))}
-    </View>
+    </ScalePressable>
   );
 }
 

@@ -1,5 +1,8 @@
-import AppText from './AppText';
+import { SELECTION_FADE } from '@/constants/motion';
+import { useColorTokens } from '@/hooks/shared/useColorTokens';
+
 import ScalePressable from './ScalePressable';
+import SelectionLabel from './SelectionLabel';
 
 interface ChoiceChipProps {
   label: string;
@@ -21,7 +24,10 @@ export default function ChoiceChip({
   role = 'radio',
   className = 'px-3.5',
 }: ChoiceChipProps) {
-  const stateClassName = isSelected ? 'border-primary bg-primary-soft' : 'border-border bg-surface';
+  const colors = useColorTokens();
+  const stateStyle = isSelected
+    ? { borderColor: colors.primary, backgroundColor: colors.primarySoft }
+    : { borderColor: colors.border, backgroundColor: colors.surface };
   return (
     <ScalePressable
       role={role}
@@ -29,24 +35,24 @@ export default function ChoiceChip({
       disabled={isDisabled}
       haptic="selection"
       onPress={onPress}
-      className={`min-h-11 items-center justify-center rounded-control border-[1.5px] py-2 ${stateClassName} ${className}`}
-      style={{ opacity: isDisabled ? 0.45 : 1 }}
+      className={`min-h-11 max-w-full items-center justify-center rounded-control border-[1.5px] py-2 ${className}`}
+      style={[SELECTION_FADE, stateStyle, { opacity: isDisabled ? 0.45 : 1 }]}
     >
-      <AppText
+      <SelectionLabel
         variant="buttonSmall"
         color={isSelected ? 'onPrimarySoft' : 'text'}
         className="text-center"
       >
         {label}
-      </AppText>
+      </SelectionLabel>
       {description ? (
-        <AppText
+        <SelectionLabel
           variant="caption"
           color={isSelected ? 'onPrimarySoft' : 'textMuted'}
           className="text-center"
         >
           {description}
-        </AppText>
+        </SelectionLabel>
       ) : null}
     </ScalePressable>
   );

@@ -1,6 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 
 import ChoiceChip from './ChoiceChip';
 import type { ChoiceProps, ChoiceValue } from './choiceOption';
@@ -14,8 +14,9 @@ export default function ChoiceChips<Value extends ChoiceValue>({
   onChange,
   accessibilityLabel,
 }: ChoiceProps<Value>) {
-  const { fontScale } = useWindowDimensions();
-  const isWrapped = options.length > MAX_EQUAL_COLUMN_COUNT || fontScale > FIXED_BOX_FONT_SCALE;
+  const hasManyOptions = options.length > MAX_EQUAL_COLUMN_COUNT;
+  const isWrapped = useIsLargeText() || hasManyOptions;
+  const wrappedClassName = hasManyOptions ? 'px-3.5' : 'grow px-2';
   return (
     <View
       role="radiogroup"
@@ -30,7 +31,7 @@ export default function ChoiceChips<Value extends ChoiceValue>({
           isDisabled={option.isDisabled}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={isWrapped ? 'px-3.5' : 'flex-1 px-1'}
+          className={isWrapped ? wrappedClassName : 'flex-1 px-1'}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -35,8 +35,6 @@ interface CodeInputProps {
   /** Called when an edit gives the code all six digits. */
   onComplete?: (code: string) => void;
   hasError?: boolean;
-  autoFocus?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** Six boxes over one real input, so that paste and SMS autofill enter the whole code. */
@@ -46,15 +44,16 @@ export default function CodeInput({
   onChange,
   onComplete,
   hasError = false,
-  autoFocus = true,
-  ref,
 }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const shakeStyle = useShakeStyle(hasError);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 
   function handleChangeText(text: string) {
-    const code = extractDigits(text).slice(0, CODE_LENGTH);
+    const digits = extractDigits(text);
+    // A pasted or autofilled code is appended to the typed digits, and replaces them.
+    const startIndex = digits.length >= value.length + CODE_LENGTH ? value.length : 0;
+    const code = digits.slice(startIndex, startIndex + CODE_LENGTH);
     if (code === value) return;
     onChange(code);
     if (code.length === CODE_LENGTH) onComplete?.(code);
@@ -73,13 +72,12 @@ export default function CodeInput({
         ))}
       </View>
       <TextInput
-        ref={ref}
         aria-label={label}
         value={value}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoFocus={autoFocus}
+        autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
         caretHidden

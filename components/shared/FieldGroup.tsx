@@ -7,7 +7,7 @@ import { useShakeStyle } from '@/hooks/shared/useShakeStyle';
 import AppText from './AppText';
 import FieldMessage from './FieldMessage';
 
-export interface FieldGroupProps {
+interface FieldGroupProps {
   label?: string;
   /** Opposite the label: a character counter or a small action. */
   labelAccessory?: ReactNode;

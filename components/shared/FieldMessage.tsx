@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 
 import AppText from './AppText';
 import Icon from './Icon';
@@ -11,9 +12,7 @@ interface FieldMessageProps {
 
 /** The line under a field: its error, or else its hint. */
 export default function FieldMessage({ error, hint }: FieldMessageProps) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (error) {
     return (

@@ -1,6 +1,9 @@
-import AppText from './AppText';
+import { SELECTION_FADE } from '@/constants/motion';
+import { useColorTokens } from '@/hooks/shared/useColorTokens';
+
 import Icon, { type IconName } from './Icon';
 import ScalePressable from './ScalePressable';
+import SelectionLabel from './SelectionLabel';
 
 interface FilterPillProps {
   label: string;
@@ -18,8 +21,11 @@ export default function FilterPill({
   icon,
   role = 'radio',
 }: FilterPillProps) {
+  const colors = useColorTokens();
   const color = isSelected ? 'onPrimary' : 'textMuted';
-  const stateClassName = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  const stateStyle = isSelected
+    ? { borderColor: colors.primary, backgroundColor: colors.primary }
+    : { borderColor: colors.border, backgroundColor: colors.surface };
   return (
     <ScalePressable
       role={role}
@@ -28,12 +34,13 @@ export default function FilterPill({
       haptic="selection"
       hitSlop={4}
       onPress={onPress}
-      className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-[15px] py-1 ${stateClassName}`}
+      className="min-h-9 flex-row items-center gap-1.5 rounded-full border px-[15px] py-1"
+      style={[SELECTION_FADE, stateStyle]}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="buttonSmall" color={color}>
+      <SelectionLabel variant="buttonSmall" color={color}>
         {label}
-      </AppText>
+      </SelectionLabel>
     </ScalePressable>
   );
 }

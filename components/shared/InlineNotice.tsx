@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
 import { TONES, type Tone } from '@/constants/tones';
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 
 import AppText from './AppText';
 import type { ButtonAction } from './Button';
@@ -27,14 +28,15 @@ export default function InlineNotice({
   className = '',
 }: InlineNoticeProps) {
   const colors = useColorTokens();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isActionBelow = useIsCompactLayout();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const actionButton = action && (
     <TextButton
       {...action}
       color={foreground}
       trailingIcon="chevron-right"
-      className={isNarrowScreen ? '-mb-3 -mt-2 self-start' : '-my-3 max-w-[45%]'}
+      className={isActionBelow ? '-mb-3 -mt-2 self-start' : '-my-3 max-w-[45%]'}
     />
   );
   return (
@@ -56,10 +58,10 @@ export default function InlineNotice({
           <AppText variant={title ? 'bodySmall' : 'bodySmallStrong'} color={foreground}>
             {message}
           </AppText>
-          {isNarrowScreen && actionButton}
+          {isActionBelow && actionButton}
         </View>
       </View>
-      {!isNarrowScreen && actionButton}
+      {!isActionBelow && actionButton}
     </View>
   );
 }

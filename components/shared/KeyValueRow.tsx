@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 
 import AppText from './AppText';
 
@@ -20,18 +21,25 @@ export default function KeyValueRow({
   valueColor = 'text',
   isEmphasized = false,
 }: KeyValueRowProps) {
+  const isLargeText = useIsLargeText();
   const isText = typeof value === 'string' || typeof value === 'number';
   return (
-    <View className="min-h-8 flex-row items-center justify-between gap-4 py-1">
+    <View
+      className={`min-h-8 flex-row items-center justify-end gap-x-4 py-1 ${isLargeText ? 'flex-wrap' : ''}`}
+    >
       <AppText
         variant={isEmphasized ? 'button' : 'body'}
         color={isEmphasized ? 'text' : 'textMuted'}
-        className="max-w-[60%]"
+        className={`mr-auto ${isLargeText ? '' : 'max-w-[60%]'}`}
       >
         {label}
       </AppText>
       {isText ? (
-        <AppText variant="bodyStrong" color={valueColor} className="flex-1 text-right">
+        <AppText
+          variant="bodyStrong"
+          color={valueColor}
+          className={`text-right ${isLargeText ? '' : 'flex-1'}`}
+        >
           {value}
         </AppText>
       ) : (

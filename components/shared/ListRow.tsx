@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import type { Tone } from '@/constants/tones';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -50,25 +51,35 @@ export default function ListRow({
   role = 'button',
   isChecked,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading && <View style={{ opacity: isDisabled ? 0.45 : 1 }}>{leading}</View>}
-      <View className="flex-1">
-        <AppText variant="bodyStrong" color={isDisabled ? 'textMuted' : titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="bodySmall" color="textMuted">
-            {subtitle}
+      {/* With large text, a value that leaves the title too little room wraps below it. */}
+      <View
+        className={`flex-1 flex-row items-center justify-end gap-x-3 gap-y-1 ${isLargeText ? 'flex-wrap' : ''}`}
+      >
+        <View className={isLargeText ? 'grow basis-3/5' : 'flex-1'}>
+          <AppText variant="bodyStrong" color={isDisabled ? 'textMuted' : titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="bodySmall" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText
+            variant="bodySmall"
+            color="textMuted"
+            className={isLargeText ? '' : 'max-w-[60%] text-right'}
+          >
+            {value}
           </AppText>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <AppText variant="bodySmall" color="textMuted" className="max-w-[50%] text-right">
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
       {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
     </>
   );

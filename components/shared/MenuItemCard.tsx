@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { MenuTint } from '@/constants/tones';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 
 import AmountText from './AmountText';
 import AppText from './AppText';
@@ -40,12 +41,14 @@ export default function MenuItemCard({
 }: MenuItemCardProps) {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const compactClassName = isLargeText ? 'w-48' : 'w-36';
   const color = isSoldOut ? 'textMuted' : 'text';
   const label = [name, formatWon(price), isSoldOut && t('common.soldOut')]
     .filter(Boolean)
     .join(', ');
   return (
-    <View className={isCompact ? 'w-36' : 'grow'}>
+    <View className={isCompact ? compactClassName : 'grow'}>
       <SurfaceCard isPadded={false} onPress={onPress} accessibilityLabel={label} className="grow">
         <View className="overflow-hidden rounded-t-card">
           <MenuImage
@@ -62,11 +65,13 @@ export default function MenuItemCard({
             )}
           </View>
         </View>
-        <View className={`grow justify-between gap-0.5 p-3 pt-2.5 ${action ? 'pr-11' : ''}`}>
-          <AppText variant="bodyStrong" color={color} numberOfLines={2}>
+        <View className="grow justify-between gap-0.5 px-3 py-2.5">
+          <AppText variant="bodyStrong" color={color} numberOfLines={isLargeText ? undefined : 2}>
             {name}
           </AppText>
-          <AmountText amount={price} color={color} />
+          <View className={`justify-center ${action ? 'min-h-8 pr-8' : 'pb-0.5'}`}>
+            <AmountText amount={price} color={color} />
+          </View>
         </View>
       </SurfaceCard>
       {action ? <View className="absolute bottom-2.5 right-2.5">{action}</View> : null}

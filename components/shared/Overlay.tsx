@@ -1,19 +1,12 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { DURATIONS, SHEET_SPRING } from '@/constants/motion';
 import { useColorSchemeName } from '@/hooks/shared/useColorTokens';
 import { ParentOverlayLeavingContext, useOverlayPresence } from '@/hooks/shared/useOverlayQueue';
+import { useOverlayTransition } from '@/hooks/shared/useOverlayTransition';
 
 import ColorSchemeScope from './ColorSchemeScope';
 import OverlayScope from './OverlayScope';
@@ -36,28 +29,6 @@ const FreezableContent = memo(
   (_previousProps, nextProps) => nextProps.isFrozen,
 );
 
-function useTransitionStyles(isLeaving: boolean, placement: OverlayProps['placement']) {
-  const isMotionReduced = useReducedMotion();
-  const isSliding = placement === 'bottom' && !isMotionReduced;
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    const fade = {
-      duration: isLeaving ? DURATIONS.overlay : DURATIONS.fade,
-      reduceMotion: ReduceMotion.Never,
-    };
-    progress.set(
-      isSliding && !isLeaving ? withSpring(1, SHEET_SPRING) : withTiming(isLeaving ? 0 : 1, fade),
-    );
-  }, [isLeaving, isSliding, progress]);
-
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${(1 - progress.get()) * 100}%` }],
-  }));
-  return { scrimStyle: fadeStyle, panelStyle: isSliding ? slideStyle : fadeStyle };
-}
-
 function OverlayBody({
   isOpen,
   isLeaving,
@@ -65,7 +36,7 @@ function OverlayBody({
   placement,
   children,
 }: OverlayProps & { isLeaving: boolean }) {
-  const { scrimStyle, panelStyle } = useTransitionStyles(isLeaving, placement);
+  const { scrimStyle, panelStyle } = useOverlayTransition(isLeaving, placement === 'bottom');
   return (
     <OverlayScope toastEdge="top">
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>

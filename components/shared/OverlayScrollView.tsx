@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { FOCUSED_FIELD_MARGIN } from '@/constants/layout';
 
@@ -16,8 +17,9 @@ export default function OverlayScrollView({ className, children }: OverlayScroll
   const viewportHeight = useRef(0);
 
   // The keyboard shortens the overlay after the field has taken the focus, so iOS does not scroll.
+  // React Native's own keyboard events come from the activity's window, not from a modal's.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       const input = TextInput.State.currentlyFocusedInput();
       input?.measureLayout(contentRef.current, (_left, top, _width, height) => {

@@ -1,9 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, RefreshControl, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { FOCUSED_FIELD_MARGIN, SCREEN_MARGIN } from '@/constants/layout';
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
+import { useNextPageLoader, type PageState } from '@/hooks/shared/useNextPageLoader';
 import { useRefreshControlProps } from '@/hooks/shared/useRefreshControlProps';
 
 import ErrorNotice from './ErrorNotice';
@@ -13,13 +22,8 @@ import StaleDataNotice from './StaleDataNotice';
 
 const MOUNTED_VIEWPORT_COUNT = 7;
 
-/** A query whose data is the flat item array. A query that is not paged lacks the page fields. */
-interface ListQueryState<Item> extends QueryState<readonly Item[]> {
-  hasNextPage?: boolean;
-  isFetching?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
-}
+/** A query whose data is the flat item array. */
+type ListQueryState<Item> = QueryState<readonly Item[]> & PageState;
 
 interface PagedListProps<Item> {
   query: ListQueryState<Item>;
@@ -45,6 +49,10 @@ function NextPageStatus({ query }: { query: ListQueryState<unknown> }) {
   ) : null;
 }
 
+function renderKeyboardAwareScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />;
+}
+
 /** A virtualized list with every state of its query, pull to refresh, and paging on scroll. */
 export default function PagedList<Item extends { id: string | number }>({
   query,
@@ -59,6 +67,7 @@ export default function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>) {
   const bottomPadding = useBottomPadding();
   const refreshControlProps = useRefreshControlProps(onRefresh);
+  const loadNextPage = useNextPageLoader(query);
   const items = query.data ?? [];
   const isStale =
     Boolean(query.data && query.error) && !query.isFetchNextPageError && !isStaleNoticeHidden;
@@ -74,10 +83,17 @@ export default function PagedList<Item extends { id: string | number }>({
     );
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      void query.fetchNextPage?.();
-  }
+  // A sheet has its own margins, and shrinks above the keyboard by itself.
+  const screenProps = layout !== 'plain' && {
+    renderScrollComponent: renderKeyboardAwareScrollView,
+    refreshControl: <RefreshControl {...refreshControlProps} />,
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingHorizontal: SCREEN_MARGIN,
+      paddingTop: 8,
+      paddingBottom: bottomPadding,
+    },
+  };
 
   return (
     <FlatList
@@ -85,16 +101,14 @@ export default function PagedList<Item extends { id: string | number }>({
       keyExtractor={(item) => String(item.id)}
       renderItem={renderRow}
       onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
       windowSize={MOUNTED_VIEWPORT_COUNT}
+      // Android would detach a search box in the header, which drops its focus.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      refreshControl={layout === 'plain' ? undefined : <RefreshControl {...refreshControlProps} />}
-      contentContainerStyle={
-        layout === 'plain'
-          ? undefined
-          : { paddingHorizontal: 20, paddingTop: 8, paddingBottom: bottomPadding }
-      }
+      {...screenProps}
       ListHeaderComponent={
         <View className={header || isStale ? 'gap-3.5 pb-3.5' : ''}>
           {isStale && <StaleDataNotice error={query.error} onRetry={query.refetch} />}

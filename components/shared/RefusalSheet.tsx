@@ -19,7 +19,6 @@ interface RefusalSheetProps {
   icon?: IconName;
   /** The button that applies the fix. */
   action?: ButtonAction;
-  secondaryAction?: ButtonAction;
   /** The figures behind the refusal, such as `KeyValueRow`s; they get a muted panel. */
   children?: ReactNode;
 }
@@ -40,14 +39,12 @@ export default function RefusalSheet({
   message,
   icon = 'alert-circle',
   action,
-  secondaryAction,
   children,
 }: RefusalSheetProps) {
   const { t } = useTranslation();
   const footer = (
     <>
       {action && <Button {...action} />}
-      {secondaryAction && <Button variant="soft" {...secondaryAction} />}
       <Button label={t('common.close')} variant="neutral" onPress={onClose} />
     </>
   );

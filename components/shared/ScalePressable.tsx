@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATIONS } from '@/constants/motion';
@@ -12,11 +12,11 @@ function StyledPressable(props: ComponentProps<typeof Pressable>) {
 
 const AnimatedPressable = Animated.createAnimatedComponent(StyledPressable);
 
-export interface ScalePressableProps extends Omit<
+interface ScalePressableProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
-  style?: StyleProp<ViewStyle>;
+  style?: ComponentProps<typeof Animated.View>['style'];
   haptic?: HapticName;
   onPress?: () => void;
 }

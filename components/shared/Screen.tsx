@@ -11,7 +11,7 @@ import ScreenFrame from './ScreenFrame';
 
 interface ScreenProps {
   header?: ReactNode;
-  /** The main button of a stack screen, kept above the keyboard. */
+  /** The screen's main button, kept above the keyboard. */
   footer?: ReactNode;
   /** Enables pull to refresh, whose spinner shows until the returned promise settles. */
   onRefresh?: () => unknown;

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
+
 import AppText from './AppText';
 import BackButton from './BackButton';
 import HeaderBar from './HeaderBar';
@@ -40,6 +42,7 @@ export default function ScreenHeader({
           variant="heading3"
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className={`text-center ${actions ? 'max-w-[56%]' : 'shrink'}`}
         >
           {title}

@@ -18,14 +18,9 @@ interface SearchBoxProps extends Pick<
   placeholder: string;
   /** A muted fill in place of the shadow, for a sheet. */
   isOnSurface?: boolean;
-  className?: string;
 }
 
-export default function SearchBox({
-  isOnSurface = false,
-  className = '',
-  ...textInputProps
-}: SearchBoxProps) {
+export default function SearchBox({ isOnSurface = false, ...textInputProps }: SearchBoxProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const colors = useColorTokens();
@@ -34,7 +29,7 @@ export default function SearchBox({
   const { value, onChangeText, placeholder } = textInputProps;
   return (
     <View
-      className={`flex-row items-center gap-2.5 rounded-field pl-4 pr-1 ${isOnSurface ? 'bg-surface-muted' : 'bg-surface'} ${className}`}
+      className={`flex-row items-center gap-2.5 rounded-field pl-4 pr-1 ${isOnSurface ? 'bg-surface-muted' : 'bg-surface'}`}
       style={
         isFocused ? { boxShadow: `inset 0 0 0 2px ${colors.primary}` } : !isOnSurface && shadowStyle
       }

@@ -19,8 +19,8 @@ export default function SectionHeader({
   className = 'mt-2.5',
 }: SectionHeaderProps) {
   return (
-    <View className={`flex-row items-center gap-3 ${className}`}>
-      <AppText variant="heading2" role="heading" className="flex-1">
+    <View className={`flex-row flex-wrap items-center gap-x-3 ${className}`}>
+      <AppText variant="heading2" role="heading" className="grow">
         {title}
       </AppText>
       {action && <TextButton {...action} trailingIcon="chevron-right" className="-my-2" />}

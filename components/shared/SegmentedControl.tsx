@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
-import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+import { SELECTION_FADE } from '@/constants/motion';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useColorTokens, useShadowStyle } from '@/hooks/shared/useColorTokens';
 
-import AppText from './AppText';
 import type { ChoiceProps, ChoiceValue } from './choiceOption';
 import Icon from './Icon';
 import ScalePressable from './ScalePressable';
+import SelectionLabel from './SelectionLabel';
 
 export default function SegmentedControl<Value extends ChoiceValue>({
   options,
@@ -13,6 +15,7 @@ export default function SegmentedControl<Value extends ChoiceValue>({
   onChange,
   accessibilityLabel,
 }: ChoiceProps<Value>) {
+  const colors = useColorTokens();
   const shadowStyle = useShadowStyle('card');
   return (
     <View
@@ -33,13 +36,25 @@ export default function SegmentedControl<Value extends ChoiceValue>({
             haptic="selection"
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-[38px] flex-1 flex-row items-center justify-center gap-1.5 rounded-[11px] p-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
-            style={[isSelected && shadowStyle, { opacity: option.isDisabled ? 0.45 : 1 }]}
+            className="min-h-[38px] flex-1 flex-row items-center justify-center gap-1.5 rounded-[11px] p-1"
+            style={[
+              SELECTION_FADE,
+              isSelected && shadowStyle,
+              {
+                backgroundColor: isSelected ? colors.surface : colors.border,
+                opacity: option.isDisabled ? 0.45 : 1,
+              },
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={15} color={color} />}
-            <AppText variant="buttonSmall" color={color} className="shrink text-center">
+            <SelectionLabel
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="buttonSmall"
+              color={color}
+              className="shrink text-center"
+            >
               {option.label}
-            </AppText>
+            </SelectionLabel>
           </ScalePressable>
         );
       })}

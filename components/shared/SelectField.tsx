@@ -12,10 +12,8 @@ import ScalePressable from './ScalePressable';
 
 export interface SelectFieldProps<Value extends ChoiceValue> extends ChoiceProps<Value> {
   label: string;
-  placeholder?: string;
   hint?: string;
   error?: string;
-  className?: string;
 }
 
 /** A field that opens an `OptionPickerSheet`. */
@@ -23,14 +21,13 @@ export default function SelectField<Value extends ChoiceValue>({
   options,
   value,
   onChange,
-  placeholder,
   ...groupProps
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const borderStyle = useFieldBorderStyle(isOpen, Boolean(groupProps.error));
   const selectedOption = options.find((option) => option.value === value);
-  const text = selectedOption?.label ?? placeholder ?? t('common.select');
+  const text = selectedOption?.label ?? t('common.select');
 
   return (
     <FieldGroup {...groupProps}>

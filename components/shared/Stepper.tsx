@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -18,6 +20,12 @@ interface StepperProps {
 export default function Stepper({ label, value, onChange, min = 0, max, onRemove }: StepperProps) {
   const { t } = useTranslation();
   const buttonProps = { size: 34, haptic: 'selection' } as const;
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${label} ${nextValue}`);
+  }
+
   return (
     <View className="flex-row items-center gap-1">
       {onRemove && value <= min ? (
@@ -35,10 +43,14 @@ export default function Stepper({ label, value, onChange, min = 0, max, onRemove
           variant="neutral"
           label={t('common.decrease', { label })}
           isDisabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
       )}
-      <AppText variant="numeralXs" aria-live="polite" className="min-w-7 text-center">
+      <AppText
+        variant="numeralXs"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="min-w-7 text-center"
+      >
         {value}
       </AppText>
       <IconButton
@@ -47,7 +59,7 @@ export default function Stepper({ label, value, onChange, min = 0, max, onRemove
         variant="soft"
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

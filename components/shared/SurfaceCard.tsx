@@ -9,7 +9,6 @@ interface SurfaceCardProps {
   onPress?: () => void;
   /** Draws the selection outline. With the role `radio` it is also the checked state. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   isPadded?: boolean;
   role?: Role;
   accessibilityLabel?: string;
@@ -22,7 +21,6 @@ interface SurfaceCardProps {
 export default function SurfaceCard({
   onPress,
   isSelected = false,
-  isDisabled = false,
   isPadded = true,
   role,
   accessibilityLabel,
@@ -46,7 +44,6 @@ export default function SurfaceCard({
       role={role ?? 'button'}
       aria-checked={isRadio ? isSelected : undefined}
       haptic={isRadio ? 'selection' : undefined}
-      disabled={isDisabled}
       onPress={onPress}
       {...viewProps}
     />

@@ -1,11 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
+import { SELECTION_FADE } from '@/constants/motion';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 
-import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Icon, { type IconName } from './Icon';
 import ScalePressable from './ScalePressable';
+import SelectionLabel from './SelectionLabel';
 
 interface TabBarItemProps {
   label: string;
@@ -22,7 +24,6 @@ export default function TabBarItem({
   isSelected,
   onPress,
 }: TabBarItemProps) {
-  const color = isSelected ? 'primary' : 'textMuted';
   return (
     <ScalePressable
       role="tab"
@@ -33,17 +34,24 @@ export default function TabBarItem({
       className="flex-1 items-center justify-end gap-1 pb-3"
     >
       <View>
-        <Icon name={icon} size={22} color={color} />
+        <Animated.View style={[SELECTION_FADE, { opacity: isSelected ? 0 : 1 }]}>
+          <Icon name={icon} size={22} color="textMuted" />
+        </Animated.View>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, SELECTION_FADE, { opacity: isSelected ? 1 : 0 }]}
+        >
+          <Icon name={icon} size={22} color="primary" />
+        </Animated.View>
         <CountBadge count={badgeCount} className="absolute -top-2 left-3" />
       </View>
-      <AppText
+      <SelectionLabel
         variant="label"
-        color={color}
+        color={isSelected ? 'primary' : 'textMuted'}
         numberOfLines={1}
         maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
       >
         {label}
-      </AppText>
+      </SelectionLabel>
     </ScalePressable>
   );
 }

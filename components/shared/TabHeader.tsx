@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { COMPACT_FONT_SCALE, FIXED_BOX_FONT_SCALE } from '@/constants/typography';
+
 import AppText from './AppText';
 import HeaderBar from './HeaderBar';
 import Icon from './Icon';
@@ -17,7 +19,13 @@ interface TabHeaderProps {
 
 export default function TabHeader({ title, eyebrow, onEyebrowPress, actions }: TabHeaderProps) {
   const eyebrowText = eyebrow ? (
-    <AppText variant="captionStrong" color="primary" numberOfLines={1} className="shrink">
+    <AppText
+      variant="captionStrong"
+      color="primary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      className="shrink"
+    >
       {eyebrow}
     </AppText>
   ) : null;
@@ -36,7 +44,7 @@ export default function TabHeader({ title, eyebrow, onEyebrowPress, actions }: T
         ) : (
           eyebrowText
         )}
-        <AppText variant="heading1" role="heading">
+        <AppText variant="heading1" role="heading" maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}>
           {title}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { TONES, type Tone } from '@/constants/tones';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
 
 import AppText from './AppText';
@@ -24,7 +25,13 @@ export default function Tag({ label, tone = 'neutral', icon, className = '' }: T
         style={{ backgroundColor: colors[background] }}
       >
         {icon && <Icon name={icon} size={11} color={foreground} />}
-        <AppText variant="label" color={foreground} numberOfLines={1} className="shrink">
+        <AppText
+          variant="label"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </AppText>
       </View>

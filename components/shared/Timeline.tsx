@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
+import ScaleIn from './ScaleIn';
 
 export interface TimelineStep {
   title: string;
@@ -23,15 +24,18 @@ function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }) 
   const appearance = STATE_STYLES[step.state];
   const isCurrent = step.state === 'current';
   const icon = (isCurrent && step.icon) || appearance.icon;
+  const node = (
+    <View className={`h-7 w-7 items-center justify-center rounded-full ${appearance.node}`}>
+      {icon && <Icon name={icon} size={14} color={appearance.iconColor} />}
+    </View>
+  );
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center">
         {isCurrent && (
           <View className="absolute -top-[5px] h-[38px] w-[38px] rounded-full bg-primary-soft" />
         )}
-        <View className={`h-7 w-7 items-center justify-center rounded-full ${appearance.node}`}>
-          {icon && <Icon name={icon} size={14} color={appearance.iconColor} />}
-        </View>
+        {isCurrent ? <ScaleIn>{node}</ScaleIn> : node}
         {!isLast && (
           <View
             className={`my-1 min-h-2.5 w-0.5 flex-1 rounded-full ${step.state === 'done' ? 'bg-primary' : 'bg-border'}`}

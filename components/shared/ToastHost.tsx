@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_SPRING } from '@/constants/motion';
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 import { useTabBarClearance } from '@/hooks/shared/useBottomPadding';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
+import { useEntranceProgress } from '@/hooks/shared/useEntranceProgress';
 import { useIsCoveredByOverlay } from '@/hooks/shared/useOverlayQueue';
 import { hideToast, useToastStore, type Toast } from '@/stores/toastStore';
 
@@ -26,18 +28,17 @@ function ToastView({ toast, edge }: ToastHostProps & { toast: Toast }) {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isAtTop = edge === 'top' || isKeyboardVisible;
   const shadowStyle = useShadowStyle('floating');
-  const progress = useSharedValue(0);
+  const { progress, isMotionReduced } = useEntranceProgress(() => withSpring(1, SHEET_SPRING));
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * 16 }],
+    transform: [{ translateY: isMotionReduced ? 0 : (1 - progress.get()) * 16 }],
   }));
 
+  useAnnouncement(toast.message);
   useEffect(() => {
-    progress.set(withSpring(1, SHEET_SPRING));
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.expiresAt - Date.now());
     return () => clearTimeout(timer);
-  }, [progress, toast]);
+  }, [toast]);
 
   return (
     <Animated.View style={[styles.toast, isAtTop ? { top: top + 12 } : { bottom }, entranceStyle]}>

@@ -17,9 +17,13 @@ export function useTabBarClearance(): number {
   return useBottomOffset() + TAB_BAR_HEIGHT + PAY_BUTTON_RISE + 12;
 }
 
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** The padding that ends scrolling content, on a tab screen or a stack screen. */
 export function useBottomPadding(): number {
-  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTabScreen = useIsTabScreen();
   const tabBarClearance = useTabBarClearance();
   const bottomOffset = useBottomOffset();
   return isTabScreen ? tabBarClearance : bottomOffset + 12;

@@ -1,4 +1,4 @@
-import type { TextInputProps, TextStyle, ViewStyle } from 'react-native';
+import { Platform, type TextInputProps, type TextStyle, type ViewStyle } from 'react-native';
 
 import { TEXT_VARIANTS } from '@/constants/typography';
 
@@ -11,6 +11,8 @@ export const HIDDEN_INPUT_STYLE: TextStyle = {
   height: '100%',
   opacity: 0.02,
   color: 'transparent',
+  // Tiny text makes a tap anywhere put the caret at its end.
+  fontSize: 1,
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
@@ -30,7 +32,9 @@ export function useInputProps() {
   return {
     style,
     placeholderTextColor: colors.textMuted,
+    // Android's caret; iOS takes the colour of its caret from the selection's.
     cursorColor: colors.primary,
+    selectionColor: Platform.select({ ios: colors.primary }),
     maxFontSizeMultiplier: 2,
   } satisfies TextInputProps;
 }

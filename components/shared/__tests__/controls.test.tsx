@@ -27,6 +27,13 @@ test('a pasted code with a space completes the code input', () => {
   expect(onComplete).toHaveBeenCalledWith('739204');
 });
 
+test('an autofilled code replaces the digits that were typed before it', () => {
+  const onChange = jest.fn();
+  render(<CodeInput label="인증번호" value="12" onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText('인증번호'), '12739204');
+  expect(onChange).toHaveBeenCalledWith('739204');
+});
+
 test('a text field passes text over its limit through unchanged', () => {
   const onChangeText = jest.fn();
   render(<TextField label="이름" value="한잔" characterLimit={2} onChangeText={onChangeText} />);

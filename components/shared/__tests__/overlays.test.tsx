@@ -3,7 +3,8 @@ import '@/lib/i18n';
 import Feather from '@expo/vector-icons/Feather';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { DeviceEventEmitter, Keyboard, Modal, ScrollView, TextInput } from 'react-native';
+import { Keyboard, Modal, ScrollView, TextInput } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { FOCUSED_FIELD_MARGIN } from '@/constants/layout';
@@ -62,7 +63,8 @@ test('a sheet scrolls to its focused field when the keyboard has opened', () => 
   const scrollView = screen.UNSAFE_getByType(ScrollView);
   fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 200 } } });
 
-  DeviceEventEmitter.emit('keyboardDidShow', {});
+  const [, handleKeyboardDidShow] = jest.mocked(KeyboardEvents.addListener).mock.lastCall ?? [];
+  handleKeyboardDidShow?.(KeyboardController.state());
 
   expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({
     y: 400 + 56 + FOCUSED_FIELD_MARGIN - 200,
