@@ -9,7 +9,7 @@ import type {
   ServerErrorCode,
 } from '@/lib/api/types';
 
-export interface FakeRequest<R extends Route> {
+interface FakeRequest<R extends Route> {
   path: Record<string, string>;
   query: QueryParams<R>;
   body: RequestBody<R>;

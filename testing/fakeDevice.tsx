@@ -4,22 +4,14 @@ import { act } from '@testing-library/react-native';
 import { type AppStateStatus, View } from 'react-native';
 
 import type { ChangeMessage } from '@/lib/device/pushGateway';
-import type { DeviceServices, KeyValueStorage } from '@/lib/device/types';
+import type { DeviceServices } from '@/lib/device/types';
+
+import { createMemoryStorage } from './memoryStorage';
 
 export const FAKE_POSITION = { lat: 37.5446, lng: 127.0559 };
 
 /** Replaces single members of the services, such as `{ location: { getPosition } }`. */
 export type ServiceOverrides = { [Name in keyof DeviceServices]?: Partial<DeviceServices[Name]> };
-
-export function createMemoryStorage(): KeyValueStorage & { items: Map<string, string> } {
-  const items = new Map<string, string>();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-  };
-}
 
 function createEmitter<Value>() {
   const listeners = new Set<(value: Value) => void>();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Cart } from '@/stores/cartStore';
 
-import { createMemoryStorage } from './fakeDevice';
+import { createMemoryStorage } from './memoryStorage';
 import { buildCardList, buildPaymentMethodPage } from './fixtures/cards';
 import { buildMenuItem, buildStoreState } from './fixtures/catalog';
 import { buildOrder, buildOrderDetail, buildQuote } from './fixtures/orders';

@@ -14,7 +14,7 @@ declare global {
   }
 }
 
-export interface HttpClientOptions {
+interface HttpClientOptions {
   apiUrl: string;
   getAccessToken(): string | undefined;
   getLanguage(): string;

@@ -1,5 +1,5 @@
 import { type CartLine, getLineId } from '@/lib/catalog/cartLines';
-import { createMemoryStorage } from '@/testing/fakeDevice';
+import { createMemoryStorage } from '@/testing/memoryStorage';
 
 import { createCartStore } from '../cartStore';
 

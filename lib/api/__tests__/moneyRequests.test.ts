@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '@/testing/fakeDevice';
+import { createMemoryStorage } from '@/testing/memoryStorage';
 
 import { ApiRequestError, type ErrorCode } from '../errors';
 import { createMoneyRequestSender } from '../moneyRequests';
