@@ -5,17 +5,12 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from io import BytesIO
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.worksheet import Worksheet
+from xlsxwriter import Workbook
 
 from hanjan.clock import SEOUL
 
 CellValue = str | int | float | date | datetime | None
 
-HEADER_FONT = Font(bold=True)
 # Excel keeps a cell with the format "@" as text when somebody edits it, too.
 NUMBER_FORMATS: dict[type, str] = {str: "@", int: "#,##0", date: "yyyy-mm-dd", datetime: "yyyy-mm-dd hh:mm"}
 
@@ -35,34 +30,26 @@ class Sheet:
 
 
 def write_workbook(*sheets: Sheet) -> bytes:
-    workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        _write_sheet(workbook.create_sheet(sheet.title), sheet)
     content = BytesIO()
-    workbook.save(content)
+    # A temporary file would put card PINs on disk.
+    with Workbook(content, {"in_memory": True, "remove_timezone": True}) as workbook:
+        for sheet in sheets:
+            _write_sheet(workbook, sheet)
     return content.getvalue()
 
 
-def _write_sheet(worksheet: Worksheet, sheet: Sheet) -> None:
-    worksheet.freeze_panes = "A2"
-    for column_number, column in enumerate(sheet.columns, start=1):
-        worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
-    header_cells = [_create_cell(worksheet, column.header) for column in sheet.columns]
-    for cell in header_cells:
-        cell.font = HEADER_FONT
-    worksheet.append(header_cells)
-    for row in sheet.rows:
-        worksheet.append([_create_cell(worksheet, value) for value in row])
-
-
-def _create_cell(worksheet: Worksheet, value: CellValue) -> Cell:
-    if isinstance(value, datetime):
-        # A cell has no time zone.
-        value = value.astimezone(SEOUL).replace(tzinfo=None)
-    cell = WriteOnlyCell(worksheet)
-    cell.value = value
-    if isinstance(value, str):
-        # openpyxl would store a string that starts with "=" as a formula.
-        cell.data_type = "s"
-    cell.number_format = NUMBER_FORMATS.get(type(value), "General")
-    return cell
+def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+    header_format = workbook.add_format({"bold": True})
+    formats = {kind: workbook.add_format({"num_format": code}) for kind, code in NUMBER_FORMATS.items()}
+    worksheet = workbook.add_worksheet(sheet.title)
+    worksheet.freeze_panes("A2")
+    for column_index, column in enumerate(sheet.columns):
+        worksheet.set_column(column_index, column_index, column.width)
+        worksheet.write_string(0, column_index, column.header, header_format)
+    for row_index, row in enumerate(sheet.rows, start=1):
+        for column_index, value in enumerate(row):
+            # `write` would store a string such as "=1+1" as a formula.
+            write_cell = worksheet.write_string if isinstance(value, str) else worksheet.write
+            # A cell has no time zone.
+            local_value = value.astimezone(SEOUL) if isinstance(value, datetime) else value
+            write_cell(row_index, column_index, local_value, formats.get(type(value)))

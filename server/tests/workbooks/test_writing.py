@@ -12,7 +12,9 @@ def write_and_read_cell(value):
     return load_workbook(BytesIO(content))["시트"]["A2"]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "#N/A", "00012345", "8812345678901234"])
+@pytest.mark.parametrize(
+    "text", ["=1+1", "{=1+1}", "<r><t>A</t></r>", "_x0041_", "#N/A", "00012345", "8812345678901234"]
+)
 def test_text_stays_text(text):
     cell = write_and_read_cell(text)
 
