@@ -1,16 +1,8 @@
 from http import HTTPStatus
 
 import pytest
-import time_machine
 
-from hanjan.clock import get_current_time
 from tests.support.codes import read_latest_code
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(get_current_time()) as traveller:
-        yield traveller
 
 
 @pytest.fixture

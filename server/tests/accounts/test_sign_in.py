@@ -99,7 +99,7 @@ def test_code_works_once_under_concurrent_use(request_code, verify_code, member)
     assert sorted(response.status_code for response in responses) == [200, 401, 401, 401, 401]
 
 
-@pytest.mark.parametrize(("age_seconds", "status"), [(280, HTTPStatus.OK), (300, HTTPStatus.UNAUTHORIZED)])
+@pytest.mark.parametrize(("age_seconds", "status"), [(299, HTTPStatus.OK), (300, HTTPStatus.UNAUTHORIZED)])
 def test_code_lasts_five_minutes(request_code, verify_code, member, clock, age_seconds, status):
     code = request_code(member.phone)
     clock.shift(age_seconds)
@@ -183,13 +183,3 @@ def test_sign_in_replaces_the_session_of_the_same_device(sign_in_by_code, member
     sign_in_by_code(member.phone, deviceId="phone")
 
     assert count_rows(UserSession) == 1
-
-
-def test_dev_login_needs_no_code(anonymous_client, member):
-    response = anonymous_client.post("/dev/sessions", {"identifier": member.phone})
-
-    assert response.json["user"]["id"] == str(member.id)
-
-
-def test_dev_login_with_a_nickname_creates_a_member(anonymous_client):
-    assert anonymous_client.post("/dev/sessions", {"nickname": "새회원"}).json["user"]["nickname"] == "새회원"

@@ -137,8 +137,9 @@ def test_scan_resumes_a_crashed_event_after_its_last_batch(app, operator_client)
     assert list_recipient_ids() == list_user_ids()
 
 
-def test_member_who_signs_up_after_the_start_gets_no_coupon(app, operator_client):
+def test_member_who_signs_up_after_the_start_gets_no_coupon(app, clock, operator_client):
     event_id = start_event_without_task(operator_client)
+    clock.shift(1)
     UserFactory()
 
     run_task(app, issuing.ISSUE_COUPONS_TASK, event_id)

@@ -32,13 +32,20 @@ def test_nickname_over_20_characters_is_invalid(member_client, card):
     assert member_client.patch(f"/cards/{card.id}", {"nickname": "가" * 21}).status_code == 422
 
 
-def test_main_card_moves_to_a_newer_card_and_back(member_client, member, card):
+def test_main_card_moves_to_a_newer_card(member_client, member, card):
     newer_card = CardFactory(owner=member)
 
     member_client.post(f"/cards/{newer_card.id}/main")
+
     assert (card.is_main, newer_card.is_main) == (False, True)
 
+
+def test_main_card_moves_to_an_older_card(member_client, member, card):
+    newer_card = CardFactory(owner=member)
+    member_client.post(f"/cards/{newer_card.id}/main")
+
     member_client.post(f"/cards/{card.id}/main")
+
     assert (card.is_main, newer_card.is_main) == (True, False)
 
 

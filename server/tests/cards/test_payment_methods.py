@@ -60,9 +60,10 @@ def test_new_registration_replaces_the_previous_one(member_client, submitted_reg
     assert complete_registration(member_client, submitted_registration).status_code == 404
 
 
-def test_list_has_only_the_members_methods_newest_first(member_client, member):
+def test_list_has_only_the_members_methods_newest_first(clock, member_client, member):
     for last4 in ("1111", "2222"):
         PaymentMethodFactory(user=member, last4=last4)
+        clock.shift(1)
     PaymentMethodFactory()
 
     items = member_client.get("/payment-methods").json["items"]

@@ -8,12 +8,10 @@ from hanjan.models.accounts import User
 from hanjan.models.cards import Card, CardDesign, CardKind, CardStatus, TransactionType
 from hanjan.models.menu import MenuItem, MenuItemKind
 from hanjan.models.payments import PaymentMethod
-from hanjan.models.stores import Store
+from hanjan.models.stores import WEEKDAYS, Store
 from hanjan.services.cards.ledger import record_card_transaction
 from hanjan.services.cards.numbers import generate_card_number
 from hanjan.services.cards.ownership import find_main_card
-
-WEEKDAYS = ("mon", "tue", "wed", "thu", "fri", "sat", "sun")
 
 
 class ModelFactory(factory.alchemy.SQLAlchemyModelFactory):

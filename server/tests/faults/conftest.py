@@ -12,6 +12,11 @@ from tests.faults.proxy import Proxy
 
 
 @pytest.fixture
+def clock():
+    """Keep the real time, which the server's own processes use."""
+
+
+@pytest.fixture(scope="module")
 def postgresql_proxy(config):
     with connect_to_server(config.database_url) as connection:
         host, port = connection.info.host, connection.info.port
@@ -19,24 +24,25 @@ def postgresql_proxy(config):
         yield proxy
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def redis_proxy():
     redis_url = urlsplit(REDIS_URL)
     with closing(Proxy((redis_url.hostname, redis_url.port or 6379))) as proxy:
         yield proxy
 
 
-@pytest.fixture
-def deployment(config, postgresql_proxy, redis_proxy, tmp_path):
+@pytest.fixture(scope="module")
+def deployment(config, postgresql_proxy, redis_proxy, tmp_path_factory):
     """The production entry on the test's database and keys, reaching both services through proxies."""
+    directory = tmp_path_factory.mktemp("deployment")
     database_url = make_url(config.database_url).set(host="127.0.0.1", port=postgresql_proxy.port)
     redis_url = make_url(REDIS_URL).set(host="127.0.0.1", port=redis_proxy.port)
-    with run_gateway_server(tmp_path / "gateway") as gateway:
-        environment = create_environment(database_url.render_as_string(False), gateway.url, tmp_path)
+    with run_gateway_server(directory / "gateway") as gateway:
+        environment = create_environment(database_url.render_as_string(False), gateway.url, directory)
         environment |= {
             "REDIS_URL": redis_url.render_as_string(False),
             "JWT_SECRET_KEY": config.jwt_secret_key,
             "CREDENTIAL_KEY": config.credential_key,
             "LOG_LEVEL": "WARNING",
         }
-        yield Deployment(tmp_path, environment, gateway)
+        yield Deployment(directory, environment, gateway)

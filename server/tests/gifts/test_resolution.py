@@ -1,16 +1,19 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from unittest.mock import patch
 
 import time_machine
 
 from hanjan.clock import get_current_time
 from hanjan.models.cards import Card, CardStatus
-from hanjan.models.gifts import Gift
 from hanjan.models.notifications import Notification, NotificationKind
+from hanjan.services.gifts import resolution
 from tests.factories.cards import AutoTopupFactory
 from tests.factories.core import CardFactory, PaymentMethodFactory, UserFactory
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import is_any_lock_awaited, run_concurrently
 from tests.support.database import count_rows, list_rows, update_row
 from tests.support.tasks import run_task
+from tests.support.waiting import wait_until
 
 EXPIRY_TASK = "gifts.refund_expired"
 
@@ -182,17 +185,19 @@ def test_expiry_refund_lands_above_the_balance_limit(app, gift_path, member):
     assert main_card.balance == 530_000
 
 
-def test_claim_during_the_expiry_job_credits_one_side(app, gift_path, member, recipient_client):
-    CardFactory(owner=member)
-    [gift] = list_rows(Gift)
-    update_row(gift, expires_at=get_current_time() + timedelta(milliseconds=30))
+def test_expiry_job_that_overlaps_a_claim_refunds_nothing(app, clock, gift_path, member, recipient_client):
+    main_card = CardFactory(owner=member)
 
-    run_concurrently(
-        lambda: recipient_client.post(f"{gift_path}/claim"),
-        lambda: [run_task(app, EXPIRY_TASK) for _ in range(30)],
-    )
+    def start_expiry_job(*_arguments):
+        clock.shift(timedelta(days=30))
+        executor.submit(run_task, app, EXPIRY_TASK)
+        wait_until(is_any_lock_awaited)
 
-    assert [card.balance for card in list_rows(Card, status=CardStatus.ACTIVE) if card.balance] == [30_000]
+    # The claim checks the allowance after it has found the gift unexpired, and before it writes.
+    with ThreadPoolExecutor() as executor, patch.object(resolution, "require_allowance", start_expiry_job):
+        response = recipient_client.post(f"{gift_path}/claim")
+
+    assert (response.json["status"], main_card.balance) == ("claimed", 0)
 
 
 def test_claim_during_cancellation_credits_one_side(gift_path, member, member_client, recipient_client):

@@ -104,11 +104,15 @@ def test_wait_counts_queued_units_and_the_new_order(orders, board, latte):
     assert orders.get_quote().json["queue"] == {"ordersAheadCount": 1, "waitSeconds": (3 + 2) * 90}
 
 
-def test_store_is_new_until_an_order_there_is_kept(orders):
+def test_store_is_still_new_after_a_cancelled_order(orders):
     orders.cancel_order(orders.place_order())
+
     assert orders.get_quote().json["isNewStore"] is True
 
+
+def test_store_is_not_new_after_an_order(orders):
     orders.place_order()
+
     assert orders.get_quote().json["isNewStore"] is False
 
 

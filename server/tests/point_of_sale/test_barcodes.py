@@ -12,7 +12,7 @@ from tests.support.tasks import run_task
 
 
 def travel_seconds(seconds):
-    return time_machine.travel(get_current_time() + timedelta(seconds=seconds))
+    return time_machine.travel(get_current_time() + timedelta(seconds=seconds), tick=False)
 
 
 def change_last_digit(barcode):
@@ -86,7 +86,7 @@ def test_reservation_outlasts_the_code_and_the_apps_renewal(
 ):
     scan_barcode(barcode)
 
-    with travel_seconds(170):
+    with travel_seconds(179):
         request_barcode()
 
         assert take_payment(barcode=barcode, amount=1_000).status_code == 201
@@ -94,7 +94,7 @@ def test_reservation_outlasts_the_code_and_the_apps_renewal(
 
 def test_second_scan_does_not_extend_the_reservation(scan_barcode, take_payment, barcode):
     scan_barcode(barcode)
-    with travel_seconds(170):
+    with travel_seconds(179):
         scan_barcode(barcode)
 
     with travel_seconds(180):

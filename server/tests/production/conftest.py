@@ -6,6 +6,11 @@ from dev.loopback.deployment import create_environment
 
 
 @pytest.fixture
+def clock():
+    """Keep the real time, which the server's own processes use."""
+
+
+@pytest.fixture
 def environment(config, tmp_path):
     """A complete and valid set of variables."""
     return create_environment(config.database_url, "http://127.0.0.1:8443", tmp_path)

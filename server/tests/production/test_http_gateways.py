@@ -118,11 +118,11 @@ def test_refused_connection_is_an_unknown_outcome(closed_port):
         CALLS["charge"](GatewayClient(f"http://127.0.0.1:{closed_port}", API_KEY))
 
 
-def test_slow_answer_times_out(server):
-    server.delay_seconds = 2
+def test_unanswered_request_times_out(unresponsive_port):
+    client = GatewayClient(f"http://127.0.0.1:{unresponsive_port}", API_KEY, read_timeout_seconds=0.1)
 
     with pytest.raises(GatewayUnavailableError, match="ReadTimeout"):
-        CALLS["charge"](GatewayClient(server.url, API_KEY, read_timeout_seconds=0.1))
+        CALLS["charge"](client)
 
 
 def test_topup_whose_charge_is_not_answered_is_cancelled(

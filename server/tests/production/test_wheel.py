@@ -11,7 +11,7 @@ import pytest
 
 from dev.fakes.payment import Behavior
 from dev.loopback.deployment import create_deployment
-from tests.factories.core import WEEKDAYS
+from hanjan.models.stores import WEEKDAYS
 from tests.support.http_client import sign_in_over_http
 from tests.support.waiting import wait_until
 

@@ -1,6 +1,7 @@
 """Schemathesis sends valid and invalid requests for every operation of `openapi.json`."""
 
 import os
+import re
 from pathlib import Path
 
 import pytest
@@ -46,15 +47,13 @@ def fuzz_operation(app, operation, sign_in_user, path_values):
 
 
 @pytest.mark.parametrize(
-    ("client_name", "forbidden_prefixes"),
-    [("member_client", ("/staff", "/admin")), ("staff_client", ("/admin",)), ("operator_client", ())],
+    ("client_name", "path_pattern"),
+    [("member_client", "/(?!staff/|admin/)"), ("staff_client", "/staff/"), ("operator_client", "/admin/")],
     ids=["member", "staff", "operator"],
 )
-def test_responses_follow_the_openapi_file(
-    request, app, sign_in, path_values, client_name, forbidden_prefixes
-):
-    """test_route_access.py shows that the forbidden routes answer 403 before they read their input."""
+def test_responses_follow_the_openapi_file(request, app, sign_in, path_values, client_name, path_pattern):
+    """Each role calls its own routes. test_route_access.py shows that a lower role gets 403 from them."""
     user = request.getfixturevalue(client_name).user
     for operation in operations:
-        if not operation.path.startswith(forbidden_prefixes):
+        if re.match(path_pattern, operation.path):
             fuzz_operation(app, operation, lambda: sign_in(user), path_values)

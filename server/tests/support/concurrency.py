@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
+from sqlalchemy import text
+
 from hanjan.extensions import db
 
 
@@ -20,3 +22,9 @@ def run_concurrently(*functions):
         results = list(executor.map(run_function, functions))
     db.session.expire_all()
     return results
+
+
+def is_any_lock_awaited():
+    query = "SELECT wait_event_type FROM pg_stat_activity WHERE datname = current_database()"
+    with db.engine.connect() as connection:
+        return "Lock" in connection.scalars(text(query)).all()

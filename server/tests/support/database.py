@@ -2,6 +2,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import event, func, select, text
 
+from dev.databases import connect_to_server, get_database_name
 from dev.seed.migration_rows import add_migration_rows
 from hanjan.extensions import db
 
@@ -17,6 +18,12 @@ def allow_ledger_changes():
     db.session.flush()
     db.session.execute(text(f"SET CONSTRAINTS ALL IMMEDIATE; {set_triggers.format('ENABLE')}"))
     db.session.commit()
+
+
+def skip_commit_flushes(database_url):
+    """Commits then do not wait for the disk, which only a crash of PostgreSQL itself would reveal."""
+    with connect_to_server(database_url) as connection:
+        connection.execute(f"ALTER DATABASE {get_database_name(database_url)} SET synchronous_commit = off")
 
 
 def reset_database():

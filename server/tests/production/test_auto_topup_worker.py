@@ -4,7 +4,7 @@ import pytest
 
 from dev.loopback.deployment import create_deployment
 from tests.factories.cards import AutoTopupFactory
-from tests.factories.core import MenuItemFactory
+from tests.factories.core import CardFactory, MenuItemFactory, PaymentMethodFactory
 from tests.support.http_client import sign_in_over_http
 from tests.support.waiting import wait_until
 
@@ -17,7 +17,8 @@ def deployment(config, tmp_path):
         yield deployment
 
 
-def test_worker_tops_up_after_a_payment(deployment, member, store, card, payment_method):
+def test_worker_tops_up_after_a_payment(deployment, member, store):
+    card, payment_method = CardFactory(owner=member, balance=12_000), PaymentMethodFactory(user=member)
     AutoTopupFactory(card=card, payment_method=payment_method, threshold=10_000, amount=30_000)
     items = [{"menuItemId": str(MenuItemFactory(price=5_000).id), "quantity": 1}]
     order = {"storeId": str(store.id), "mode": "pickup", "items": items, "cardId": str(card.id)}
