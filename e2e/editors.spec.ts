@@ -132,7 +132,7 @@ for (const { list, row, label, text } of EDITED_RECORDS) {
     await pressButton(page, row);
     await fillFields(page, { [label]: text });
     await pressButton(page, '저장하기');
-    await page.getByText('저장했어요.').waitFor();
+    await page.getByText('저장했어요').waitFor();
 
     await pressButton(page, row);
 

@@ -77,7 +77,7 @@ function NoRecordsView({
     );
   return (
     <EmptyStateView
-      icon={RESOURCES[resource].icon}
+      {...RESOURCES[resource].illustration}
       title={t(`editors.${resource}.empty`)}
       message={t(`editors.${resource}.emptyMessage`)}
       action={{ label: t(`editors.${resource}.create`), icon: 'plus', onPress: onCreate }}

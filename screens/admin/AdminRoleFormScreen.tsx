@@ -10,6 +10,7 @@ import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useAssignRole, useMemberDetail } from '@/hooks/admin/useMembers';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
+import { useStores } from '@/hooks/catalog/useStores';
 import type { MemberDetail, RoleAssignment } from '@/lib/api/admin';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -51,6 +52,7 @@ function RoleForm({ member }: { member: MemberDetail }) {
     storeId: user.storeId,
   });
   const { role, storeId } = values;
+  const storeName = useStores().data?.find(({ id }) => id === storeId)?.name;
   const assignment = { role, storeId: role === 'staff' ? storeId : null };
   const isUnchanged = role === user.role && assignment.storeId === user.storeId;
   return (
@@ -76,7 +78,7 @@ function RoleForm({ member }: { member: MemberDetail }) {
       <RequestDialog
         {...dialogProps}
         icon="shield"
-        title={t(`admin.role.questions.${role}`, { name: user.nickname })}
+        title={t(`admin.role.questions.${role}`, { name: user.nickname, storeName })}
         message={`${t(`admin.role.descriptions.${role}`)} ${t('admin.role.immediate')}`}
         confirmLabel={t('admin.form.change')}
         successMessage={t('admin.role.done')}

@@ -1,5 +1,6 @@
 import RecordList from '@/components/editors/RecordList';
-import { LevelBadge, ListRow } from '@/components/shared';
+import RecordRow from '@/components/editors/RecordRow';
+import { LevelBadge } from '@/components/shared';
 import { useBenefitSearch } from '@/hooks/editors/useBenefitRecords';
 import { useRecordFilter } from '@/hooks/editors/useRecordFilter';
 import { useFormatters } from '@/hooks/shared/useFormatters';
@@ -20,7 +21,7 @@ export default function AdminLevelBenefitsScreen({
       query={benefitsQuery}
       onCreate={() => openForm()}
       renderItem={(benefit) => (
-        <ListRow
+        <RecordRow
           leading={<LevelBadge level={benefit.level} size={40} />}
           title={getLocalizedText(benefit, 'text')}
           subtitle={benefit.level}

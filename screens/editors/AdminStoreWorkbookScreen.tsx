@@ -45,17 +45,14 @@ export default function AdminStoreWorkbookScreen({
   });
   const { preview, changeCount } = workbook;
   const header = <ScreenHeader title={t('editors.workbook.title')} />;
-  const importControls = (
-    <>
-      <ErrorNotice error={workbook.error} />
-      <Button
-        label={t(preview ? 'editors.workbook.pickAnother' : 'editors.workbook.pick')}
-        icon="file-plus"
-        variant={changeCount > 0 ? 'soft' : 'primary'}
-        isDisabled={workbook.isImporting}
-        onPress={workbook.pickWorkbook}
-      />
-    </>
+  const pickButton = (
+    <Button
+      label={t(preview ? 'editors.workbook.pickAnother' : 'editors.workbook.pick')}
+      icon="file-plus"
+      variant={changeCount > 0 ? 'soft' : 'primary'}
+      isDisabled={workbook.isImporting}
+      onPress={workbook.pickWorkbook}
+    />
   );
 
   if (!preview) {
@@ -64,8 +61,9 @@ export default function AdminStoreWorkbookScreen({
         header={header}
         footer={
           <>
+            <ErrorNotice error={workbook.error} />
             <ExportButton />
-            {importControls}
+            {pickButton}
           </>
         }
       >
@@ -81,7 +79,8 @@ export default function AdminStoreWorkbookScreen({
         onRefresh={() => workbook.loadPreview(preview.file)}
       />
       <ScreenFooter>
-        {importControls}
+        <ErrorNotice error={workbook.error} />
+        {pickButton}
         {changeCount > 0 && (
           <Button
             label={t('editors.workbook.apply', { count: changeCount })}

@@ -40,12 +40,14 @@ function CategoryFields({ form }: FieldsProps) {
           form={form}
           name="category"
           label={t('admin.fields.category')}
+          placeholder={t('editors.menu.categoryExample')}
           limits={LIMITS.category}
         />
         <EditorTextField
           form={form}
           name="categoryEn"
           label={t('admin.fields.categoryEn')}
+          placeholder={t('editors.menu.categoryEnExample')}
           limits={LIMITS.categoryEn}
         />
       </FieldRow>

@@ -35,6 +35,7 @@ function CoordinateInput({ axis, onChangeText }: CoordinateInputProps) {
   return (
     <TextField
       label={t(`admin.fields.${axis}`)}
+      placeholder={t(`editors.stores.coordinateExamples.${axis}`)}
       inputMode="decimal"
       value={value}
       error={error}
