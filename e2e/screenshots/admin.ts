@@ -1,4 +1,12 @@
-import { openAdmin, openAndWait, pressButton, scrollToText } from '../support/admin';
+import { buildNewChainDashboard } from '@/testing/fixtures/admin';
+
+import {
+  captureStubbedScreen,
+  openAdmin,
+  openAndWait,
+  pressButton,
+  scrollToText,
+} from '../support/admin';
 import { changeSettings } from '../support/app';
 import { captureScreens } from '../support/screenshots';
 
@@ -18,6 +26,12 @@ captureScreens('admin', [
       await scrollToText(page, t('admin.menu.sections.members'));
     },
   },
+  captureStubbedScreen(
+    'home-setup',
+    null,
+    /admin\/dashboard/,
+    buildNewChainDashboard({ storeCount: 1 }),
+  ),
   {
     name: 'home-30-days',
     isState: true,

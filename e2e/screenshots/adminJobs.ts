@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { CouponEvent } from '@/lib/api/admin';
+import { buildPage } from '@/testing/fixtures/account';
 import { buildCouponEvent } from '@/testing/fixtures/admin';
 
 import { buyCard, createMember, signInAs } from '../support/accounts';
@@ -17,11 +17,6 @@ import { findStoreId, STAFF_STORE_NAME } from '../support/catalog';
 import { expect } from '../support/fixtures';
 import { captureScreens } from '../support/screenshots';
 import { stubResponse } from '../support/stubs';
-
-async function openCouponEvents(page: Page, items: CouponEvent[], text: string) {
-  await stubResponse(page, '**/admin/coupon-events', { items, nextCursor: null });
-  await openAndWait(page, { name: 'AdminCouponEventList' }, text);
-}
 
 async function createCardBatches(): Promise<void> {
   const operator = await signInAs('operator');
@@ -73,6 +68,10 @@ captureScreens('admin-jobs', [
     async show(page, t) {
       await openAdmin(page, [{ name: 'AdminCouponEventForm' }]);
       await page.getByRole('radio', { name: t('admin.events.audiences.level') }).click();
+      await page.getByRole('radio', { name: 'BASIC' }).click();
+      await pressButton(page, t('common.select'));
+      await page.getByRole('dialog').getByRole('radio').first().click();
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
     },
   },
   {
@@ -99,13 +98,9 @@ captureScreens('admin-jobs', [
         }),
         buildCouponEvent({ audience: 'level', level: 'VIP', kind: 'free_drink', value: 0 }),
       ];
-      await openCouponEvents(page, items, t('admin.events.stop.action'));
+      await stubResponse(page, '**/admin/coupon-events', buildPage(items));
+      await openAndWait(page, { name: 'AdminCouponEventList' }, t('admin.events.stop.action'));
     },
-  },
-  {
-    name: 'coupon-events-empty',
-    isState: true,
-    show: (page, t) => openCouponEvents(page, [], t('admin.events.empty')),
   },
   {
     name: 'card-batch-form',

@@ -7,6 +7,11 @@ import type { StackRoute } from '@/testing/routes';
 import { type Account, buyCard, createMember, postDevRoute, signInAs } from './accounts';
 import { openApp, type OpenAppOptions } from './app';
 import { placeOrder } from './orders';
+import type { ScreenCapture } from './screenshots';
+import { stubResponse } from './stubs';
+
+/** 40 characters, the limit of most names. */
+export const LONG_NAME = '인천국제공항 제2여객터미널 출국장 면세구역 253번 게이트 앞 한정 매장';
 
 /** Opens the operator's Admin tab, with `routes` on top of it. */
 export async function openAdmin(
@@ -58,6 +63,24 @@ export async function openAndWait(
 ): Promise<void> {
   await openAdmin(page, [route]);
   await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Captures `route`, or the Admin tab if it is null, with `json` as the response to `url`. */
+export function captureStubbedScreen(
+  name: string,
+  route: StackRoute | null,
+  url: RegExp,
+  json: object,
+): ScreenCapture {
+  return {
+    name,
+    async show(page) {
+      await stubResponse(page, url, json);
+      const response = page.waitForResponse(url);
+      await openAdmin(page, route ? [route] : []);
+      await response;
+    },
+  };
 }
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {

@@ -1,6 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
 import type { FileChooser, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { StackRoute } from '@/testing/routes';
+
+import { signInAs } from './accounts';
+import { openAdmin, openAndWait, pressButton } from './admin';
+import { findMenuItemId, findStoreId, STAFF_STORE_NAME } from './catalog';
 
 const APPEND_ROWS_SCRIPT = `
 import json, sys, openpyxl
@@ -38,4 +45,35 @@ export async function chooseFile(
 export async function fillFields(page: Page, textsByLabel: Record<string, string>) {
   for (const [name, text] of Object.entries(textsByLabel))
     await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+export function openForm(page: Page, t: TFunction, route: StackRoute) {
+  return openAndWait(page, route, t('common.save'));
+}
+
+export async function openStoreForm(page: Page, t: TFunction) {
+  const storeId = await findStoreId(await signInAs('operator'), STAFF_STORE_NAME);
+  await openForm(page, t, { name: 'AdminStoreForm', params: { storeId } });
+}
+
+export async function openItemForm(page: Page, t: TFunction) {
+  const menuItemId = await findMenuItemId(await signInAs('operator'), '카페 라떼');
+  await openForm(page, t, { name: 'AdminMenuItemForm', params: { menuItemId } });
+}
+
+/** Opens the form of the template that reaching GOLD issues. */
+export async function openTemplateForm(page: Page, t: TFunction) {
+  await openAdmin(page, [{ name: 'AdminCouponTemplateList' }]);
+  await pressButton(page, /GOLD/);
+  await page.getByText(t('common.save')).waitFor();
+}
+
+/** Picks a file that is not a workbook. The server refuses it, unless its answer is stubbed. */
+export async function pickInvalidWorkbook(page: Page, t: TFunction) {
+  await openAdmin(page, [{ name: 'AdminStoreWorkbook' }]);
+  await chooseFile(page, t('editors.workbook.pick'), {
+    name: 'stores.xlsx',
+    mimeType: 'application/zip',
+    buffer: Buffer.from('text'),
+  });
 }
