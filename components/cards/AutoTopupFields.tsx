@@ -80,7 +80,7 @@ export default withForm({
           value={mode}
           onChange={(value) => form.setFieldValue('mode', value)}
         />
-        <AppText variant="heading1" className="mt-2">
+        <AppText variant="heading1" className="my-1.5">
           <Trans
             i18nKey={`cards.autoTopup.sentences.${mode}`}
             values={{ threshold: formatWon(threshold), amount: formatWon(amount), day }}

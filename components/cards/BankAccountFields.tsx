@@ -1,35 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { withForm } from '@/components/shared';
+import { useBankOptions } from '@/hooks/cards/useBanks';
 import type { BankAccount } from '@/lib/api/cards';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { countCharacters, extractDigits } from '@/lib/format';
 
 const ACCOUNT_NUMBER_PATTERN = /^\d{8,20}$/;
-const MAX_HOLDER_LENGTH = 40;
-const BANKS = [
-  'kookmin',
-  'shinhan',
-  'woori',
-  'hana',
-  'nonghyup',
-  'ibk',
-  'kakao',
-  'toss',
-  'kbank',
-  'sc',
-  'citi',
-  'im',
-  'busan',
-  'kyongnam',
-  'kwangju',
-  'jeonbuk',
-  'jeju',
-  'suhyup',
-  'kdb',
-  'post',
-  'saemaul',
-  'creditUnion',
-] as const;
+const MAX_HOLDER_LENGTH = REQUEST_LIMITS.BankAccount.accountHolder.max;
 
 export const EMPTY_BANK_ACCOUNT: BankAccount = {
   bankName: '',
@@ -42,17 +20,13 @@ export default withForm({
   defaultValues: EMPTY_BANK_ACCOUNT,
   render: function BankAccountFields({ form }) {
     const { t } = useTranslation();
-    // An operator reads the bank's Korean name, whatever the member's language.
-    const bankOptions = BANKS.map((bank) => ({
-      value: t(`cards.banks.${bank}`, { lng: 'ko' }),
-      label: t(`cards.banks.${bank}`),
-    }));
+    const bankOptions = useBankOptions();
 
     function validateHolder({ value }: { value: string }) {
       const length = countCharacters(value.trim());
       if (length === 0) return t('cards.bankAccount.holderRequired');
       if (length > MAX_HOLDER_LENGTH) {
-        return t('cards.nickname.tooLong', { maxLength: MAX_HOLDER_LENGTH });
+        return t('cards.tooLong', { maxLength: MAX_HOLDER_LENGTH });
       }
     }
 
@@ -78,6 +52,7 @@ export default withForm({
           {(field) => (
             <field.TextField
               label={t('cards.bankAccount.number')}
+              placeholder={t('cards.bankAccount.numberPlaceholder')}
               inputMode="numeric"
               autoComplete="off"
               formatText={extractDigits}
@@ -88,6 +63,7 @@ export default withForm({
           {(field) => (
             <field.TextField
               label={t('cards.bankAccount.holder')}
+              placeholder={t('cards.bankAccount.holderPlaceholder')}
               hint={t('cards.bankAccount.privacy')}
               autoComplete="name"
               autoCorrect={false}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText, IconTile, ScalePressable, type IconName } from '@/components/shared';
 import type { Tone } from '@/constants/tones';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useSetMainCard } from '@/hooks/cards/useCardMutations';
 import type { CardDetail, CardRefusal } from '@/lib/api/cards';
@@ -37,6 +38,7 @@ function ActionButton({ label, icon, tone, refusal, onPress }: ActionButtonProps
       <AppText
         variant="captionStrong"
         color={reason ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
         className="text-center"
       >
         {label}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, IconButton, ListRow, RowGroup } from '@/components/shared';
+import { useCardName } from '@/hooks/cards/useCardName';
 import type { CardDetail, CardRefusal } from '@/lib/api/cards';
 import { formatCardNumber } from '@/lib/format';
 
@@ -19,6 +20,7 @@ interface MenuRowsProps {
 function MenuRows({ card, onChangeOverlay }: MenuRowsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getCardName = useCardName();
   const { refusals } = card;
 
   function getRefusalProps(refusal: CardRefusal) {
@@ -35,7 +37,7 @@ function MenuRows({ card, onChangeOverlay }: MenuRowsProps) {
       <ListRow
         icon="edit-2"
         title={t('cards.detail.rename')}
-        subtitle={card.nickname ?? t('cards.nickname.placeholder')}
+        subtitle={getCardName(card)}
         onPress={() => onChangeOverlay('rename')}
       />
       <ListRow

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, CardFace } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { CARD_NUMBER_LENGTH } from '@/lib/cards/cardNumbers';
 import { extractDigits } from '@/lib/format';
 
@@ -14,7 +15,12 @@ export default function CardNumberPreview({ number }: { number: string }) {
   return (
     <View aria-hidden>
       <CardFace design="mountains" hasWordmark amountLabel={t('cards.register.faceLabel')}>
-        <AppText variant="heading2" color="white" className="tracking-widest">
+        <AppText
+          variant="heading2"
+          color="white"
+          maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+          style={{ letterSpacing: 1.6 }}
+        >
           {`${formatLine(0)}\n${formatLine(8)}`}
         </AppText>
       </CardFace>

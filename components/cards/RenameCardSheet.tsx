@@ -34,7 +34,13 @@ export default function RenameCardSheet({ card, isOpen, onClose }: RenameCardShe
       <form.AppForm>
         <form.AppField name="nickname" validators={validators}>
           {(field) => (
-            <field.TextField {...inputProps} hint={t('cards.detail.renameHint')} autoFocus />
+            <field.TextField
+              {...inputProps}
+              hint={t('cards.detail.renameHint')}
+              autoFocus
+              enterKeyHint="done"
+              onSubmitEditing={() => form.handleSubmit()}
+            />
           )}
         </form.AppField>
         <form.SubmitButton label={t('common.save')} />

@@ -11,6 +11,7 @@ import { type ClaimView, getClaimView } from '@/lib/gifts/giftState';
 
 import CancelGiftDialog from './CancelGiftDialog';
 import ClaimGiftButton from './ClaimGiftButton';
+import GiftCreditRow from './GiftCreditRow';
 import GiftHeroLayout from './GiftHeroLayout';
 import GiftMessage from './GiftMessage';
 import GiftStateTag from './GiftStateTag';
@@ -92,6 +93,7 @@ export default function GiftClaimView({ preview }: { preview: GiftPreview }) {
         footer={footer}
       >
         {gift ? <GiftDetails gift={gift} /> : <InlineNotice message={hint} className="mt-2" />}
+        {gift && view === 'received' && <GiftCreditRow amount={gift.amount} />}
       </GiftHeroLayout>
       <CancelGiftDialog gift={giftToCancel} onClose={() => setGiftToCancel(null)} />
     </>

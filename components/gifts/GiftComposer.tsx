@@ -16,9 +16,10 @@ import { useIsOnline } from '@/hooks/app/useConnection';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Card } from '@/lib/api/cards';
 import type { GiftRequest } from '@/lib/api/gifts';
+import { EMPTY_GIFT_DRAFT } from '@/lib/gifts/giftDraft';
 
 import GiftCardFace from './GiftCardFace';
-import GiftFields, { EMPTY_GIFT_DRAFT } from './GiftFields';
+import GiftFields from './GiftFields';
 import GiftRefusalSheet from './GiftRefusalSheet';
 import GiftReviewSheet from './GiftReviewSheet';
 import GiftSourceChooser from './GiftSourceChooser';

@@ -1,22 +1,12 @@
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 
+import NewCardAmountField from '@/components/cards/NewCardAmountField';
 import { withForm } from '@/components/shared';
 import { useGiftValidators } from '@/hooks/gifts/useGiftValidators';
-import { MAX_MESSAGE_LENGTH } from '@/lib/gifts/giftState';
+import { EMPTY_GIFT_DRAFT, MAX_MESSAGE_LENGTH } from '@/lib/gifts/giftDraft';
 
-import GiftAmountField from './GiftAmountField';
-import type { GiftDraft } from './GiftReviewSheet';
 import RecipientField from './RecipientField';
-
-export const EMPTY_GIFT_DRAFT: GiftDraft = {
-  recipientName: '',
-  recipientPhone: '',
-  message: '',
-  design: 'birthday',
-  amount: 30_000,
-  cardId: null,
-};
 
 export default withForm({
   defaultValues: EMPTY_GIFT_DRAFT,
@@ -37,7 +27,7 @@ export default withForm({
         </form.AppField>
         {hasAmount && (
           <form.AppField name="amount" validators={validators.amount}>
-            {() => <GiftAmountField />}
+            {() => <NewCardAmountField label={t('gifts.compose.amount')} />}
           </form.AppField>
         )}
         <form.AppField name="message" validators={validators.message}>

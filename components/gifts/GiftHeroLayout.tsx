@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText, BackButton, Confetti, GradientView, HeaderBar } from '@/components/shared';
-import { GRADIENTS } from '@/constants/colors';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { CardDesign } from '@/lib/api/cards';
 
 import GiftCardFace from './GiftCardFace';
+import Hills from './Hills';
 
 interface GiftHeroLayoutProps {
   title: string;
@@ -24,18 +23,6 @@ interface GiftHeroLayoutProps {
   children: ReactNode;
   /** The buttons, which stay in view while the rest scrolls. */
   footer: ReactNode;
-}
-
-function Hills() {
-  const [fill] = GRADIENTS.feature;
-  return (
-    <View aria-hidden className="absolute inset-x-0 -bottom-8 h-28">
-      <Svg width="100%" height="100%" viewBox="0 0 390 112" preserveAspectRatio="none">
-        <Path d="M0 30Q70 0 150 24T310 22T390 20V112H0Z" fill={fill} opacity={0.55} />
-        <Path d="M0 66Q90 40 180 62T390 52V112H0Z" fill={fill} opacity={0.7} />
-      </Svg>
-    </View>
-  );
 }
 
 /** The full-screen presentation of a gift: its card on indigo, above a panel. */
@@ -58,13 +45,20 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
         >
           <Hills />
           {isFestive && <Confetti />}
-          <AppText variant="overline" color="featureLabel">
-            {t('gifts.claim.overline')}
-          </AppText>
-          <AppText variant="heading1" color="white" role="heading" className="text-center">
+          {isFestive && !isShortScreen && (
+            <AppText variant="overline" color="featureLabel">
+              {t('gifts.claim.overline')}
+            </AppText>
+          )}
+          <AppText
+            variant={isShortScreen ? 'heading2' : 'heading1'}
+            color="white"
+            role="heading"
+            className="self-stretch text-center"
+          >
             {title}
           </AppText>
-          <View className={`w-full max-w-[320px] ${isShortScreen ? 'mt-3' : 'mt-6'}`}>
+          <View className={`max-w-[320px] ${isShortScreen ? 'mt-3 w-[88%]' : 'mt-6 w-full'}`}>
             {isFestive && (
               <GradientView
                 gradient="reward"

@@ -47,7 +47,7 @@ export default function GiftListCard({ gift, tab, onCancel }: GiftListCardProps)
         </View>
         <View className="flex-row items-center gap-3.5">
           <CardThumbnail design={gift.design} width={92} />
-          <View className="flex-1 items-start">
+          <View className="flex-1">
             <AmountText amount={gift.amount} variant="numeralSm" />
             <AppText variant="bodySmall" color="textMuted">
               {party}

@@ -16,20 +16,10 @@ import {
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { usePaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import type { CardDesign } from '@/lib/api/cards';
 import type { GiftRequest } from '@/lib/api/gifts';
+import type { GiftDraft } from '@/lib/gifts/giftDraft';
 
 import GiftMessage from './GiftMessage';
-
-export interface GiftDraft {
-  recipientName: string;
-  recipientPhone: string;
-  message: string;
-  design: CardDesign;
-  amount: number;
-  /** The member's own card, or null to buy a new one. */
-  cardId: string | null;
-}
 
 interface GiftReviewSheetProps {
   isOpen: boolean;
@@ -71,7 +61,7 @@ export default function GiftReviewSheet(props: GiftReviewSheetProps) {
       }
     >
       <GradientView gradient="feature" className="flex-row items-center gap-3 rounded-panel p-5">
-        <View className="flex-1 items-start gap-1.5">
+        <View className="flex-1 gap-1.5">
           <AppText variant="bodyStrong" color="white">
             {t('gifts.claim.views.claimable.title', { name: nickname })}
           </AppText>

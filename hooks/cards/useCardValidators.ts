@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { AMOUNT_STEP } from '@/lib/cards/limits';
 import { countCharacters } from '@/lib/format';
 
-const MAX_NICKNAME_LENGTH = 20;
+const MAX_NICKNAME_LENGTH = REQUEST_LIMITS.CardRenameRequest.nickname.max;
 
 /** The server checks the upper limits, so that its refusal can state the remaining allowance. */
 export function useAmountValidators(minAmount: number) {
@@ -30,7 +31,7 @@ export function useCardNicknameField() {
     validators: {
       onSubmit: ({ value }: { value: string }) =>
         countCharacters(value.trim()) > MAX_NICKNAME_LENGTH
-          ? t('cards.nickname.tooLong', { maxLength: MAX_NICKNAME_LENGTH })
+          ? t('cards.tooLong', { maxLength: MAX_NICKNAME_LENGTH })
           : undefined,
     },
   };

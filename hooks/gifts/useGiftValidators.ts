@@ -6,7 +6,7 @@ import { useFormatters } from '@/hooks/shared/useFormatters';
 import { parseIdentifier } from '@/lib/account/identifiers';
 import { MAX_TOPUP_AMOUNT, MIN_NEW_CARD_AMOUNT } from '@/lib/cards/limits';
 import { countCharacters, formatPhoneNumber } from '@/lib/format';
-import { MAX_MESSAGE_LENGTH } from '@/lib/gifts/giftState';
+import { MAX_MESSAGE_LENGTH } from '@/lib/gifts/giftDraft';
 
 export function useGiftValidators() {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import type { Gift, GiftPreview } from '@/lib/api/gifts';
 
-export const MAX_MESSAGE_LENGTH = 100;
-
 /** `expired` is the short time between the deadline and the refund. */
 export type GiftState = 'waiting' | 'claimed' | 'cancelled' | 'expired' | 'refunded';
 

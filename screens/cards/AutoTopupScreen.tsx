@@ -60,6 +60,7 @@ function AutoTopupForm({ card }: { card: CardDetail }) {
     <form.AppForm>
       <Screen
         header={<ScreenHeader title={t('cards.autoTopup.title')} />}
+        className="gap-4"
         footer={
           <PaymentMethodGate choice={choice}>
             <form.SubmitButton

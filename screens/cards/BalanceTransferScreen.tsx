@@ -17,6 +17,7 @@ import {
   ScreenHeader,
   StaleDataNotice,
 } from '@/components/shared';
+import { usePreventBackWhilePaying } from '@/hooks/app/useMoneyMutation';
 import { useTransferBalance } from '@/hooks/cards/useCardMutations';
 import { useCardCaption, useCardName } from '@/hooks/cards/useCardName';
 import { useCard, useCards } from '@/hooks/cards/useCards';
@@ -78,6 +79,7 @@ export default function BalanceTransferScreen({
   const transfer = useTransferBalance(route.params.cardId);
   const [targetCardId, setTargetCardId] = useState<string | null>(null);
   const title = t('cards.transfer.title');
+  usePreventBackWhilePaying();
 
   function showTargetCard(targetCard: Card) {
     showToast(t('cards.transfer.done'));

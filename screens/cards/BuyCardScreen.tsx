@@ -1,13 +1,12 @@
 import { useStore } from '@tanstack/react-form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AmountChips from '@/components/cards/AmountChips';
 import CardDesignChooser from '@/components/cards/CardDesignChooser';
+import NewCardAmountField from '@/components/cards/NewCardAmountField';
 import PaymentMethodPicker from '@/components/cards/PaymentMethodPicker';
 import PaymentRefusalSheet from '@/components/cards/PaymentRefusalSheet';
 import PaymentScreen from '@/components/cards/PaymentScreen';
-import { CardFace, FieldGroup, TextButton, useAppForm } from '@/components/shared';
+import { CardFace, useAppForm } from '@/components/shared';
 import { useBuyCard } from '@/hooks/cards/useCardMutations';
 import { useCardName } from '@/hooks/cards/useCardName';
 import { useAmountValidators } from '@/hooks/cards/useCardValidators';
@@ -15,7 +14,7 @@ import { usePaymentMethodChoice } from '@/hooks/cards/usePaymentMethods';
 import { useShowCardResult } from '@/hooks/cards/useShowCardResult';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { CardDesign } from '@/lib/api/cards';
-import { MAX_TOPUP_AMOUNT, MIN_NEW_CARD_AMOUNT } from '@/lib/cards/limits';
+import { MIN_NEW_CARD_AMOUNT } from '@/lib/cards/limits';
 
 const DEFAULT_VALUES: { design: CardDesign; amount: number } = {
   design: 'moon-jar',
@@ -46,10 +45,7 @@ export default function BuyCardScreen() {
   const getCardName = useCardName();
   const { form, purchase, choice } = usePurchaseForm();
   const validators = useAmountValidators(MIN_NEW_CARD_AMOUNT);
-  const [isAmountEntryShown, setIsAmountEntryShown] = useState(false);
   const { design, amount } = useStore(form.store, (state) => state.values);
-  const setAmount = (value: number) => form.setFieldValue('amount', value);
-  const amountLabel = t('cards.buy.amountLabel');
   return (
     <form.AppForm>
       <PaymentScreen
@@ -66,7 +62,7 @@ export default function BuyCardScreen() {
             error={purchase.error}
             onClose={purchase.reset}
             minAmount={MIN_NEW_CARD_AMOUNT}
-            onChangeAmount={setAmount}
+            onChangeAmount={(value) => form.setFieldValue('amount', value)}
           />
         }
       >
@@ -80,31 +76,9 @@ export default function BuyCardScreen() {
           value={design}
           onChange={(value) => form.setFieldValue('design', value)}
         />
-        <FieldGroup
-          label={amountLabel}
-          labelAccessory={
-            !isAmountEntryShown && (
-              <TextButton
-                label={t('cards.buy.customAmount')}
-                className="-my-3"
-                onPress={() => setIsAmountEntryShown(true)}
-              />
-            )
-          }
-        >
-          <AmountChips label={amountLabel} value={amount} onChange={setAmount} />
-        </FieldGroup>
-        {isAmountEntryShown && (
-          <form.AppField name="amount" validators={validators}>
-            {(field) => (
-              <field.AmountField
-                label={amountLabel}
-                min={MIN_NEW_CARD_AMOUNT}
-                max={MAX_TOPUP_AMOUNT}
-              />
-            )}
-          </form.AppField>
-        )}
+        <form.AppField name="amount" validators={validators}>
+          {() => <NewCardAmountField label={t('cards.buy.amountLabel')} />}
+        </form.AppField>
         <PaymentMethodPicker choice={choice} />
       </PaymentScreen>
     </form.AppForm>

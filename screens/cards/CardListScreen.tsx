@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddCardSheet, AddCardTiles } from '@/components/cards/AddCardOptions';
+import AddCardSheet from '@/components/cards/AddCardSheet';
+import AddCardTiles from '@/components/cards/AddCardTiles';
 import CardSkeleton from '@/components/cards/CardSkeleton';
 import CardWallet from '@/components/cards/CardWallet';
 import {

@@ -41,7 +41,7 @@ function ResultFigures({ kind, card, payment }: CardsRoutes['CardResult']) {
       </View>
       {payment && (
         <>
-          <KeyValueRow label={t('cards.paymentMethods.label')} value={payment.methodName} />
+          <KeyValueRow label={t('cards.paymentMethods.paidWith')} value={payment.methodName} />
           <KeyValueRow label={t('cards.result.paidAt')} value={formatDateTime(payment.paidAt)} />
         </>
       )}
@@ -58,16 +58,16 @@ export default function CardResultScreen({ route, navigation }: RootScreenProps<
   const { formatWon } = useFormatters();
   const { kind, card, payment } = route.params;
   const footer = (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap-reverse gap-2.5">
       <Button
         label={t('cards.result.done')}
         variant="neutral"
-        className="flex-1"
+        className="min-w-24 grow"
         onPress={() => navigation.goBack()}
       />
       <Button
         label={t('cards.result.order')}
-        className="flex-1"
+        className="grow"
         onPress={() => navigation.popTo('MemberTabs', { screen: 'Order' })}
       />
     </View>

@@ -1,17 +1,13 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import BankAccountFields, { EMPTY_BANK_ACCOUNT } from '@/components/cards/BankAccountFields';
 import CardBalanceRow from '@/components/cards/CardBalanceRow';
+import CashOutDialog from '@/components/cards/CashOutDialog';
 import CashOutMeter from '@/components/cards/CashOutMeter';
 import QueryScreen from '@/components/cards/QueryScreen';
 import {
-  ConfirmDialog,
-  ErrorNotice,
   InlineNotice,
-  KeyValueRow,
   NetworkStatusBanner,
   RowGroup,
   Screen,
@@ -19,56 +15,10 @@ import {
   useAppForm,
 } from '@/components/shared';
 import { useIsOnline } from '@/hooks/app/useConnection';
-import { useRequestCashOut } from '@/hooks/cards/useCardMutations';
 import { useCard } from '@/hooks/cards/useCards';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { BankAccount, CardDetail } from '@/lib/api/cards';
-import { showToast } from '@/stores/toastStore';
 import type { RootScreenProps } from '@/types/navigation';
-
-interface CashOutDialogProps {
-  card: CardDetail;
-  /** The dialog is closed while it is null. */
-  bankAccount: BankAccount | null;
-  onClose: () => void;
-}
-
-function CashOutDialog({ card, bankAccount, onClose }: CashOutDialogProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatWon } = useFormatters();
-  const cashOut = useRequestCashOut(card.id);
-
-  function closeDialog() {
-    cashOut.reset();
-    onClose();
-  }
-
-  function returnToCard() {
-    closeDialog();
-    showToast(t('cards.cashOut.requested'));
-    navigation.dispatch(StackActions.popTo('CardDetail', { cardId: card.id }));
-  }
-
-  return (
-    <ConfirmDialog
-      isOpen={bankAccount !== null}
-      title={t('cards.cashOut.confirmTitle')}
-      message={t('cards.cashOut.confirmMessage', { amount: formatWon(card.balance) })}
-      confirmLabel={t('cards.cashOut.confirm')}
-      isLoading={cashOut.isPending}
-      onConfirm={() => bankAccount && cashOut.mutate(bankAccount, { onSuccess: returnToCard })}
-      onClose={closeDialog}
-    >
-      <View className="self-stretch rounded-button bg-surface-muted px-4 py-3">
-        <KeyValueRow label={t('cards.bankAccount.bank')} value={bankAccount?.bankName} />
-        <KeyValueRow label={t('cards.bankAccount.number')} value={bankAccount?.accountNumber} />
-        <KeyValueRow label={t('cards.bankAccount.holder')} value={bankAccount?.accountHolder} />
-      </View>
-      <ErrorNotice error={cashOut.error} />
-    </ConfirmDialog>
-  );
-}
 
 function CashOutForm({ card }: { card: CardDetail }) {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
 import { useStore } from '@tanstack/react-form';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import CardNumberPreview from '@/components/cards/CardNumberPreview';
 import {
@@ -49,6 +51,7 @@ export default function RegisterCardScreen() {
   const isOnline = useIsOnline();
   const form = useRegistrationForm();
   const nicknameField = useCardNicknameField();
+  const pinInput = useRef<TextInput>(null);
   const number = useStore(form.store, (state) => state.values.number);
 
   function validateNumber({ value }: { value: string }) {
@@ -62,6 +65,11 @@ export default function RegisterCardScreen() {
     if (value.length !== PIN_LENGTH) return t('cards.register.pinIncomplete');
   }
 
+  /** The numeric keypad has no "next" key. */
+  function focusPinAfterNumber({ value }: { value: string }) {
+    if (isCardNumberValid(value)) pinInput.current?.focus();
+  }
+
   return (
     <form.AppForm>
       <Screen
@@ -70,10 +78,15 @@ export default function RegisterCardScreen() {
       >
         {!isOnline && <NetworkStatusBanner />}
         <CardNumberPreview number={number} />
-        <form.AppField name="number" validators={{ onSubmit: validateNumber }}>
+        <form.AppField
+          name="number"
+          validators={{ onSubmit: validateNumber }}
+          listeners={{ onChange: focusPinAfterNumber }}
+        >
           {(field) => (
             <field.TextField
               label={t('cards.register.number')}
+              placeholder="0000 0000 0000 0000"
               inputMode="numeric"
               autoComplete="off"
               formatText={formatCardNumber}
@@ -86,6 +99,7 @@ export default function RegisterCardScreen() {
         <form.AppField name="pin" validators={{ onSubmit: validatePin }}>
           {(field) => (
             <field.TextField
+              ref={pinInput}
               label={t('cards.register.pin')}
               hint={t('cards.register.pinHint')}
               inputMode="numeric"

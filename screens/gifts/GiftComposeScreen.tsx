@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import CardSkeleton from '@/components/cards/CardSkeleton';
+import QueryScreen from '@/components/cards/QueryScreen';
 import GiftComposer from '@/components/gifts/GiftComposer';
 import GiftSentView from '@/components/gifts/GiftSentView';
-import { QueryView, Screen, ScreenHeader, Skeleton, SkeletonRows } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useCards } from '@/hooks/cards/useCards';
 import { useSendGift } from '@/hooks/gifts/useGifts';
@@ -33,31 +34,18 @@ export default function GiftComposeScreen({ route, navigation }: RootScreenProps
   if (sending.data) {
     return <GiftSentView gift={sending.data} onOpenList={openSentGifts} onClose={closeScreen} />;
   }
-  if (cardsQuery.data) {
-    return (
-      <GiftComposer
-        giftableCards={cardsQuery.data.items.filter((card) => card.isGiftable)}
-        initialCardId={cardId}
-        isSending={sending.isPending}
-        error={sending.error}
-        onSend={(request) => sending.mutate(request, { onError: handleError })}
-        onDismissError={sending.reset}
-      />
-    );
-  }
   return (
-    <Screen header={<ScreenHeader title={t('gifts.compose.title')} />}>
-      <QueryView
-        query={cardsQuery}
-        skeleton={
-          <>
-            <Skeleton className="h-48 rounded-card" />
-            <SkeletonRows />
-          </>
-        }
-      >
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t('gifts.compose.title')} query={cardsQuery} skeleton={<CardSkeleton />}>
+      {({ items }) => (
+        <GiftComposer
+          giftableCards={items.filter((card) => card.isGiftable)}
+          initialCardId={cardId}
+          isSending={sending.isPending}
+          error={sending.error}
+          onSend={(request) => sending.mutate(request, { onError: handleError })}
+          onDismissError={sending.reset}
+        />
+      )}
+    </QueryScreen>
   );
 }

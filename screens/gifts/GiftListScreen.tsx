@@ -47,7 +47,7 @@ export default function GiftListScreen({ route, navigation }: RootScreenProps<'G
         renderItem={(gift) => <GiftListCard gift={gift} tab={tab} onCancel={setGiftToCancel} />}
         empty={
           <EmptyStateView
-            icon="gift"
+            artwork="noCards"
             title={t(`gifts.list.${tab}.emptyTitle`)}
             message={t(`gifts.list.${tab}.emptyMessage`)}
             secondaryAction={tab === 'received' && !phone ? addPhoneAction : undefined}

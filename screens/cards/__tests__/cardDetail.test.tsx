@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { CardDetail } from '@/lib/api/cards';
 import { type FakeResponses, rejectWith } from '@/testing/fakeApi';
@@ -11,7 +11,7 @@ import {
   buildCardTransaction,
   buildPaymentMethodPage,
 } from '@/testing/fixtures/cards';
-import { pressControl } from '@/testing/interactions';
+import { enterText, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 const RECEIPT_ROUTE = 'GET /cards/{card_id}/transactions/{transaction_id}';
@@ -89,7 +89,7 @@ describe('actions', () => {
     await pressControl(/카드 이름 바꾸기/);
     api.setResponses({ 'GET /cards/{card_id}': buildCardDetail({ nickname: '출근길' }) });
 
-    fireEvent.changeText(await screen.findByLabelText('카드 이름 (선택)'), '출근길');
+    await enterText('카드 이름 (선택)', '출근길');
     await pressControl('저장하기');
 
     expect(await screen.findByRole('heading', { name: '출근길' })).toBeOnTheScreen();
@@ -248,8 +248,8 @@ describe('cash-out', () => {
     const { api } = await openCashOut(ELIGIBLE_CARD);
     await pressControl(/^은행/);
     await pressControl('신한은행', 'radio');
-    fireEvent.changeText(await screen.findByLabelText('계좌 번호'), '110-123-456789');
-    fireEvent.changeText(screen.getByLabelText('예금주'), '새회원');
+    await enterText('계좌 번호', '110-123-456789');
+    await enterText('예금주', '새회원');
 
     await pressControl('8,000원 환불 신청하기');
     await pressControl('신청하기');

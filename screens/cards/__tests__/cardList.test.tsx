@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { type FakeResponses, rejectWith } from '@/testing/fakeApi';
 import { buildCard, buildCardList, buildCardSummary } from '@/testing/fixtures/cards';
+import { enterText, pressControl } from '@/testing/interactions';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import type { StackRoute } from '@/testing/routes';
 
@@ -75,7 +76,7 @@ describe('card list', () => {
       'GET /closed-cards': { items: [closedCard], nextCursor: null },
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: '지난 카드' }));
+    await pressControl('지난 카드');
 
     expect(await screen.findByText('옛 카드')).toBeOnTheScreen();
   });
@@ -86,10 +87,9 @@ describe('register a physical card', () => {
     renderCards({ 'POST /cards/register': response }, { name: 'RegisterCard' });
 
   async function submitCard(number: string, pin: string) {
-    fireEvent.changeText(await screen.findByLabelText('카드 번호 16자리'), number);
-    fireEvent.changeText(screen.getByLabelText('PIN 8자리'), pin);
-    fireEvent.press(screen.getByRole('button', { name: '등록하기' }));
-    await advanceTime(0);
+    await enterText('카드 번호 16자리', number);
+    await enterText('PIN 8자리', pin);
+    await pressControl('등록하기');
   }
 
   test('pasted input is sent as digits and a digest, without the PIN', async () => {
@@ -136,7 +136,7 @@ describe('register a physical card', () => {
     await screen.findByText(/카드 번호나 PIN이 맞지 않아요/);
     api.setResponses({ 'POST /cards/register': buildCard() });
 
-    fireEvent.press(screen.getByRole('button', { name: '등록하기' }));
+    await pressControl('등록하기');
 
     expect(await screen.findByText('카드를 등록했어요')).toBeOnTheScreen();
   });

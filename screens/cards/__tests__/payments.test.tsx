@@ -9,7 +9,7 @@ import {
   buildPaymentMethod,
   buildPaymentMethodPage,
 } from '@/testing/fixtures/cards';
-import { pressControl } from '@/testing/interactions';
+import { enterText, pressControl } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import type { StackRoute } from '@/testing/routes';
 
@@ -86,7 +86,7 @@ describe('top up', () => {
   ])('the amount "%s" is refused before any request', async (text, message) => {
     const { api } = await renderTopup();
 
-    fireEvent.changeText(await screen.findByLabelText('충전 금액'), text);
+    await enterText('충전 금액', text);
     await pressControl(/충전하기/);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
@@ -131,14 +131,21 @@ describe('top up', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  test('offline it asks for a connection, and keeps the amount', async () => {
+  test('offline it asks for a connection', async () => {
+    const { device } = await renderTopup();
+
+    await device.setNetworkConnected(false);
+
+    expect(await screen.findByText('인터넷 연결이 필요해요')).toBeOnTheScreen();
+  });
+
+  test('the amount is kept across a lost connection', async () => {
     const { device } = await renderTopup();
     await pressControl('5만 원', 'radio');
 
     await device.setNetworkConnected(false);
-    expect(await screen.findByText('인터넷 연결이 필요해요')).toBeOnTheScreen();
-
     await device.setNetworkConnected(true);
+
     expect(await screen.findByRole('button', { name: '50,000원 충전하기' })).toBeOnTheScreen();
   });
 });
@@ -157,6 +164,16 @@ describe('buy a mobile card', () => {
       design: 'bojagi',
       amount: 31_000,
     });
+  });
+
+  test('the amount that a limit refusal offers is shown although it is no preset', async () => {
+    const refusal = rejectWith(409, 'BALANCE_LIMIT_EXCEEDED', { remainingAllowance: 20_000 });
+    await renderPaymentScreen({ name: 'BuyCard' }, { 'POST /cards/mobile': refusal });
+
+    await pressControl('30,000원 결제하기');
+    await pressControl('20,000원으로 바꾸기');
+
+    expect(screen.getByDisplayValue('20,000')).toBeOnTheScreen();
   });
 
   test("a member with no payment method adds one on the gateway's page first", async () => {

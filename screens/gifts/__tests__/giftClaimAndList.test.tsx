@@ -47,6 +47,12 @@ describe('Gift claim', () => {
     expect(await screen.findByRole('button', { name: '카드 보기' })).toBeOnTheScreen();
   });
 
+  test('counts up to the amount of an accepted gift', async () => {
+    await renderClaim(buildGiftPreview('recipient', { status: 'claimed' }));
+
+    expect(await screen.findByText('+30,000원')).toBeOnTheScreen();
+  });
+
   test('says how much to spend first when the gift exceeds the balance limit', async () => {
     const { api } = await renderClaim(buildGiftPreview('recipient'));
     const refusal = rejectWith(409, 'BALANCE_LIMIT_EXCEEDED', { remainingAllowance: 20_000 });
