@@ -22,7 +22,7 @@ export default function DeletionBlockers({ blockers }: { blockers: Blocker[] }) 
         key={blocker}
         tone="danger"
         message={t(`account.deletion.blockers.${blocker}`)}
-        action={onPress && { label: t('account.signUp.view'), onPress }}
+        action={onPress && { label: t('account.deletion.viewBlocker'), onPress }}
       />
     );
   });

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, ScreenHeader } from '@/components/shared';
-import CodeEntry, { CODE_LENGTH } from '@/components/signIn/CodeEntry';
+import CodeEntry from '@/components/signIn/CodeEntry';
 import { useChangeIdentifier } from '@/hooks/account/useProfile';
+import { usePreventBack } from '@/hooks/shared/usePreventBack';
+import { canSubmitCode } from '@/lib/account/codes';
 import { getStringDetail } from '@/lib/api/errors';
 import { showToast } from '@/stores/toastStore';
 
@@ -26,6 +28,8 @@ export default function IdentifierCodeStep({
   const change = useChangeIdentifier();
   const [step, setStep] = useState<keyof SentCodes>(sentCodes.current ? 'current' : 'new');
   const [codes, setCodes] = useState({ current: '', new: '' });
+
+  usePreventBack(change.isIdle || change.isError, () => onSentCodesChange(null));
 
   function submitCode(code: string) {
     if (step === 'current') return setStep('new');
@@ -50,17 +54,12 @@ export default function IdentifierCodeStep({
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t(`account.identifier.step.${step}`)}
-          onBack={() => onSentCodesChange(null)}
-        />
-      }
+      header={<ScreenHeader title={t(`account.identifier.step.${step}`)} />}
       className="pt-4"
       footer={
         <Button
           label={t('common.confirm')}
-          isDisabled={codes[step].length < CODE_LENGTH}
+          isDisabled={!canSubmitCode(codes[step], change.error)}
           isLoading={change.isPending}
           onPress={() => submitCode(codes[step])}
         />

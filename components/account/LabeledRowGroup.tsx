@@ -11,7 +11,7 @@ interface LabeledRowGroupProps {
 export default function LabeledRowGroup({ label, children }: LabeledRowGroupProps) {
   return (
     <View className="gap-2">
-      <AppText variant="bodySmallStrong" color="textMuted" role="heading" className="px-1">
+      <AppText variant="bodySmallStrong" color="textMuted" role="heading">
         {label}
       </AppText>
       <RowGroup>{children}</RowGroup>

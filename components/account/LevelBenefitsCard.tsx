@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, LevelBadge, QueryView, RowGroup, Tag } from '@/components/shared';
+import {
+  AppText,
+  LevelBadge,
+  QueryView,
+  RowGroup,
+  StaleDataNotice,
+  Tag,
+} from '@/components/shared';
 import { useLevelBenefits } from '@/hooks/account/useMembership';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { LEVEL_TAM_THRESHOLDS, LEVELS } from '@/lib/account/levels';
@@ -12,8 +19,12 @@ export default function LevelBenefitsCard() {
   const { t } = useTranslation();
   const currentLevel = useCurrentUser().level;
 
+  const query = useLevelBenefits();
+  // The history below it has the full-size error state.
+  if (query.isLoadingError) return <StaleDataNotice error={query.error} onRetry={query.refetch} />;
+
   return (
-    <QueryView query={useLevelBenefits()} isStaleNoticeHidden>
+    <QueryView query={query} isStaleNoticeHidden>
       {(benefits) => (
         <RowGroup>
           {LEVELS.map((level) => (

@@ -1,26 +1,42 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import Hills from '@/components/gifts/Hills';
 import { AppText, GradientView, LevelBadge, ProgressBar, TextSpan } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { getNextLevel, type Level, LEVEL_TAM_THRESHOLDS } from '@/lib/account/levels';
 
 const { GOLD, VIP } = LEVEL_TAM_THRESHOLDS;
 const GOLD_POSITION = `${(GOLD / VIP) * 100}%` as const;
 
+function LevelMark({ level }: { level: Level }) {
+  const isCurrent = useCurrentUser().level === level;
+  const threshold = LEVEL_TAM_THRESHOLDS[level];
+  return (
+    <AppText
+      variant="captionStrong"
+      color={isCurrent ? 'featureLabel' : 'white'}
+      maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+    >
+      {threshold > 0 ? `${level} ${threshold}` : level}
+    </AppText>
+  );
+}
+
 /** The member's level and their progress on the scale from BASIC to VIP. */
 export default function LevelPanel({ className }: { className: string }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const nextLevel = getNextLevel(user);
-  const getMarkColor = (level: Level) => (level === user.level ? 'featureLabel' : 'white');
 
   return (
     <GradientView gradient="feature" className={`overflow-hidden p-5 ${className}`}>
+      <Hills />
       <View className="mb-3 flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
           <AppText variant="overline" color="featureLabel">
-            MY LEVEL
+            {t('account.level.overline')}
           </AppText>
           <AppText variant="numeralMd" color="white">
             {user.level}
@@ -48,17 +64,11 @@ export default function LevelPanel({ className }: { className: string }) {
         />
       </View>
       <View className="mt-2 flex-row justify-between">
-        <AppText variant="captionStrong" color={getMarkColor('BASIC')}>
-          BASIC
-        </AppText>
+        <LevelMark level="BASIC" />
         <View className="absolute w-4/5 items-center">
-          <AppText variant="captionStrong" color={getMarkColor('GOLD')}>
-            GOLD {GOLD}
-          </AppText>
+          <LevelMark level="GOLD" />
         </View>
-        <AppText variant="captionStrong" color={getMarkColor('VIP')}>
-          VIP {VIP}
-        </AppText>
+        <LevelMark level="VIP" />
       </View>
     </GradientView>
   );

@@ -4,7 +4,7 @@ import { AppText, Screen, ScreenHeader, setFieldErrors, useAppForm } from '@/com
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useIdentifierField } from '@/hooks/signIn/useIdentifierField';
-import { useSendCode } from '@/hooks/signIn/useSignIn';
+import type { SendCode } from '@/hooks/signIn/useSendCode';
 import { formatIdentifier, type IdentifierKind, parseIdentifier } from '@/lib/account/identifiers';
 import type { SentCode } from '@/types/navigation/signIn';
 
@@ -16,14 +16,14 @@ export interface SentCodes {
 
 interface NewIdentifierStepProps {
   kind: IdentifierKind;
+  sendCode: SendCode;
   onCodesSent: (sentCodes: SentCodes) => void;
 }
 
-export default function NewIdentifierStep({ kind, onCodesSent }: NewIdentifierStepProps) {
+export default function NewIdentifierStep({ kind, sendCode, onCodesSent }: NewIdentifierStepProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
-  const sendCode = useSendCode();
   const { inputProps, validators } = useIdentifierField(kind);
   const replacedIdentifier = formatIdentifier(user[kind] ?? '');
   const currentIdentifiers = [user.phone, user.email]
@@ -32,8 +32,8 @@ export default function NewIdentifierStep({ kind, onCodesSent }: NewIdentifierSt
   const mode = replacedIdentifier ? 'change' : 'add';
 
   async function sendCodes(identifier: string, currentIdentifier: string): Promise<SentCodes> {
-    const current = currentIdentifier ? await sendCode.mutateAsync(currentIdentifier) : undefined;
-    return { current, new: await sendCode.mutateAsync(identifier) };
+    const current = currentIdentifier ? await sendCode(currentIdentifier) : undefined;
+    return { current, new: await sendCode(identifier) };
   }
 
   const form = useAppForm({

@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { AppText, Button, CodeInput, FieldMessage } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useCountdown } from '@/hooks/shared/useCountdown';
-import { useSendCode } from '@/hooks/signIn/useSignIn';
+import { useSendCode } from '@/hooks/signIn/useSendCode';
 import { formatIdentifier, getIdentifierKind } from '@/lib/account/identifiers';
 import { formatCountdown } from '@/lib/format';
 import { showToast } from '@/stores/toastStore';
 import type { SentCode } from '@/types/navigation/signIn';
-
-export const CODE_LENGTH = 6;
 
 interface CodeEntryProps {
   sentCode: SentCode;
@@ -34,7 +32,7 @@ export default function CodeEntry(props: CodeEntryProps) {
 
   async function resendCode() {
     try {
-      onResent(await sendCode.mutateAsync(identifier));
+      onResent(await sendCode(identifier));
       onChange('');
       showToast(t('account.code.resent'));
     } catch (resendError) {

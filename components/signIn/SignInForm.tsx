@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl, setFieldErrors, useAppForm } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useIdentifierField } from '@/hooks/signIn/useIdentifierField';
-import { useSendCode } from '@/hooks/signIn/useSignIn';
+import { useSendCode } from '@/hooks/signIn/useSendCode';
 import { type IdentifierKind, parseIdentifier } from '@/lib/account/identifiers';
 
 const KINDS = ['phone', 'email'] as const;
@@ -25,7 +25,7 @@ export default function SignInForm() {
     async onSubmit({ value, formApi }) {
       const identifier = parseIdentifier(kind, value[kind]) ?? value[kind];
       try {
-        navigation.navigate('VerifyCode', await sendCode.mutateAsync(identifier));
+        navigation.navigate('VerifyCode', await sendCode(identifier));
       } catch (error) {
         setFieldErrors(formApi, { [kind]: getErrorMessage(error) });
       }
@@ -48,6 +48,7 @@ export default function SignInForm() {
           <field.TextField
             {...inputProps}
             isLabelHidden
+            enterKeyHint="send"
             onSubmitEditing={() => form.handleSubmit()}
           />
         )}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import { countCharacters } from '@/lib/format';
 
-const MAX_NICKNAME_LENGTH = 20;
+const MAX_NICKNAME_LENGTH = REQUEST_LIMITS.ProfileUpdate.nickname.max;
 
 /** The validators and text field props of a nickname. */
 export function useNicknameField() {

@@ -35,8 +35,8 @@ export function useSavePhoto() {
   );
 }
 
-/** Refetches all that My page shows. */
+/** Refetches all that My page and the membership screen show. */
 export function useRefreshProfile(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return () => invalidateTopics(queryClient, ['user', 'notice', 'notification']);
+  return () => invalidateTopics(queryClient, ['user', 'reward', 'notice', 'notification']);
 }

@@ -14,12 +14,14 @@ import {
   useAppForm,
 } from '@/components/shared';
 import { useDeleteAccount, useDeletionPreview } from '@/hooks/account/useAccountDeletion';
+import { useBankLabel } from '@/hooks/cards/useBanks';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { BankAccount } from '@/lib/api/cards';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
+  const getBankLabel = useBankLabel();
   const preview = useDeletionPreview();
   const deletion = useDeleteAccount();
   const balance = preview.data?.balance ?? 0;
@@ -72,7 +74,11 @@ export default function DeleteAccountScreen() {
         title={t('account.deletion.confirmTitle')}
         message={
           bankAccount
-            ? t('account.deletion.confirmPayout', { ...bankAccount, amount: formatWon(balance) })
+            ? t('account.deletion.confirmPayout', {
+                ...bankAccount,
+                bankName: getBankLabel(bankAccount.bankName),
+                amount: formatWon(balance),
+              })
             : t('account.deletion.confirmMessage')
         }
         confirmLabel={t('account.deletion.submit')}

@@ -3,14 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
-import {
-  AppText,
-  BottomSheet,
-  Divider,
-  ListRow,
-  ScreenFrame,
-  ScreenHeader,
-} from '@/components/shared';
+import { AppText, BottomSheet, ListRow, ScreenFrame, ScreenHeader } from '@/components/shared';
+import GroupedRow from '@/components/shared/GroupedRow';
 import { useBottomPadding } from '@/hooks/shared/useBottomPadding';
 
 export default function LicensesScreen() {
@@ -23,11 +17,17 @@ export default function LicensesScreen() {
       <FlatList
         data={licenses}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => (
-          <ListRow title={item.id} subtitle={item.license} onPress={() => setOpenEntry(item)} />
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === licenses.length - 1}>
+            <ListRow title={item.id} subtitle={item.license} onPress={() => setOpenEntry(item)} />
+          </GroupedRow>
         )}
-        ItemSeparatorComponent={Divider}
-        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: bottomPadding }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{
+          paddingHorizontal: 20,
+          paddingTop: 8,
+          paddingBottom: bottomPadding,
+        }}
       />
       <BottomSheet
         isOpen={openEntry !== undefined}

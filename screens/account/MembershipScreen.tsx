@@ -15,6 +15,7 @@ import {
 } from '@/components/shared';
 import { STAMPS_PER_COUPON } from '@/constants/rewards';
 import { useRewardEntries } from '@/hooks/account/useMembership';
+import { useRefreshProfile } from '@/hooks/account/useProfile';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 
 export default function MembershipScreen() {
@@ -22,6 +23,7 @@ export default function MembershipScreen() {
   const { stampCount } = useCurrentUser();
   const entries = useRewardEntries();
 
+  const refreshProfile = useRefreshProfile();
   const header = (
     <>
       <LevelPanel className="rounded-panel" />
@@ -41,6 +43,7 @@ export default function MembershipScreen() {
     <ScreenFrame header={<ScreenHeader title={t('account.level.title')} />}>
       <PagedList
         query={entries}
+        onRefresh={refreshProfile}
         header={header}
         renderItem={(entry) => <RewardEntryRow entry={entry} />}
         empty={

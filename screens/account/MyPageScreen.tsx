@@ -61,6 +61,9 @@ export default function MyPageScreen() {
         <ListRow
           icon="inbox"
           title={t('account.inbox.title')}
+          accessibilityLabel={
+            unreadCount > 0 ? t('home.inboxUnread', { count: unreadCount }) : undefined
+          }
           trailing={unreadCount > 0 && <CountBadge count={unreadCount} />}
           hasChevron
           onPress={() => navigation.navigate('NotificationInbox')}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText, InlineNotice, TextButton } from '@/components/shared';
@@ -18,6 +18,7 @@ const KEYBOARD_OFFSET = 120;
 export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const bottomOffset = useBottomOffset();
+  const { fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const hasPendingGift = usePreferencesStore((state) => state.pendingClaimCode !== null);
 
@@ -25,7 +26,7 @@ export default function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) 
     <View className="flex-1 bg-surface">
       {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_OFFSET}
+        bottomOffset={KEYBOARD_OFFSET * fontScale}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, ScreenHeader } from '@/components/shared';
-import CodeEntry, { CODE_LENGTH } from '@/components/signIn/CodeEntry';
+import CodeEntry from '@/components/signIn/CodeEntry';
 import { useSignIn } from '@/hooks/signIn/useSignIn';
+import { canSubmitCode } from '@/lib/account/codes';
 import { hasErrorCode } from '@/lib/api/errors';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -30,7 +31,7 @@ export default function VerifyCodeScreen({ route, navigation }: RootScreenProps<
       footer={
         <Button
           label={t('common.confirm')}
-          isDisabled={code.length < CODE_LENGTH}
+          isDisabled={!canSubmitCode(code, signIn.error)}
           isLoading={signIn.isPending}
           onPress={() => verifyCode(code)}
         />

@@ -76,6 +76,25 @@ describe('identifiers', () => {
     });
   });
 
+  test('the saved number closes the screen', async () => {
+    await requestPhoneChange(buildUser({ phone: null }));
+
+    await enterText('인증번호', '222222');
+
+    expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+  });
+
+  test('going back to correct the new number sends no second code to the current one', async () => {
+    const { api } = await requestPhoneChange();
+
+    await pressControl('뒤로');
+    await enterText('새 휴대폰 번호', '01099997777');
+    await pressControl('인증번호 받기');
+
+    const identifiers = api.getRequests('POST /auth/code').map(({ body }) => body.identifier);
+    expect(identifiers).toEqual(['010-1234-5678', '010-9999-8888', '010-9999-7777']);
+  });
+
   test('a wrong first code returns to its step and keeps the session', async () => {
     const { api } = await requestPhoneChange();
     api.setResponses({

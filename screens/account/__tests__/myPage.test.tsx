@@ -14,7 +14,7 @@ function renderMyPage(options: RenderAppOptions = {}) {
 }
 
 describe('level', () => {
-  test("the member's own benefits and progress are shown", async () => {
+  test("the member's own benefits are shown", async () => {
     const benefits = buildPage([
       { id: '1', level: 'BASIC', text: '기본 혜택', textEn: 'Basic' } as const,
       { id: '2', level: 'GOLD', text: '골드 혜택', textEn: 'Gold' } as const,
@@ -24,6 +24,11 @@ describe('level', () => {
 
     expect(await screen.findByText('기본 혜택')).toBeOnTheScreen();
     expect(screen.queryByText('골드 혜택')).toBeNull();
+  });
+
+  test('the tam needed for the next level is shown', async () => {
+    await renderMyPage();
+
     expect(screen.getByText(/GOLD까지 1탐/)).toBeOnTheScreen();
   });
 
@@ -65,7 +70,7 @@ describe('photo', () => {
     expect(await device.secureStorage.getItem('session')).toContain('old.webp');
   });
 
-  test('a denied camera links to Settings and leaves the gallery', async () => {
+  test('a denied camera links to Settings', async () => {
     const { services } = await renderMyPage({
       services: { photos: { pickPhoto: async () => ({ status: 'denied' }) } },
     });
@@ -75,6 +80,14 @@ describe('photo', () => {
     await pressControl('설정 열기');
 
     expect(services.system.openSettings).toHaveBeenCalled();
+  });
+
+  test('a denied camera leaves the gallery available', async () => {
+    await renderMyPage({ services: { photos: { pickPhoto: async () => ({ status: 'denied' }) } } });
+    await pressControl('프로필 사진 바꾸기');
+
+    await pressControl('사진 찍기');
+
     expect(screen.getByRole('button', { name: '앨범에서 고르기' })).toBeEnabled();
   });
 

@@ -35,17 +35,24 @@ async function signUp() {
   await pressControl('한잔 시작하기');
 }
 
-test('the first start explains the permissions, and requests none', async () => {
-  const { services } = await renderApp({
-    user: null,
-    preferences: { hasSeenPermissionNotice: false },
+describe('the first start', () => {
+  const renderFirstStart = () =>
+    renderApp({ user: null, preferences: { hasSeenPermissionNotice: false } });
+
+  test('lists the optional permissions', async () => {
+    await renderFirstStart();
+
+    expect(screen.getByText('선택')).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('선택')).toBeOnTheScreen();
-  await pressControl('확인했어요');
+  test('leads to sign-in without a permission request', async () => {
+    const { services } = await renderFirstStart();
 
-  expect(screen.getByText('반가워요')).toBeOnTheScreen();
-  expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+    await pressControl('확인했어요');
+
+    expect(screen.getByText('반가워요')).toBeOnTheScreen();
+    expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+  });
 });
 
 test('the sixth digit signs the member in, with the device identifier', async () => {
@@ -118,6 +125,25 @@ test('a wrong code shows an error', async () => {
   await signIn();
 
   expect(screen.getByText(/번호가 맞지 않아요/)).toBeOnTheScreen();
+});
+
+test('a wrong code cannot be sent again unchanged', async () => {
+  await renderSignIn({ 'POST /auth/verify': rejectWith(401, 'INVALID_CODE') });
+
+  await signIn();
+
+  expect(screen.getByRole('button', { name: '확인' })).toBeDisabled();
+});
+
+test('a member who went back returns to the code that was already sent', async () => {
+  const { api } = await renderSignIn();
+  await requestCode();
+  await pressControl('뒤로');
+
+  await pressControl('인증번호 받기');
+
+  expect(screen.getByText(/6자리를 입력해 주세요/)).toBeOnTheScreen();
+  expect(api.getRequests('POST /auth/code')).toHaveLength(1);
 });
 
 test("a code can be sent again only after the server's wait", async () => {
