@@ -30,21 +30,25 @@ function CouponStatus({ coupon }: { coupon: Coupon }) {
 
 export default function CouponListItem({ coupon, onPress }: CouponListItemProps) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, getLocalizedText } = useFormatters();
+  const { formatDate, formatFullDate, getLocalizedText } = useFormatters();
   const terms = useCouponTerms(coupon);
   const isActive = coupon.status === 'active';
-  const validity = t('coupons.validUntil', { date: formatDate(coupon.expiresAt) });
+
+  function getDescription(): string {
+    if (isActive)
+      return `${t('coupons.validUntil', { date: formatDate(coupon.expiresAt) })} · ${terms}`;
+    if (coupon.status === 'used' && coupon.usedAt)
+      return t('coupons.usedOn', { date: formatFullDate(coupon.usedAt) });
+    return t('coupons.validUntil', { date: formatFullDate(coupon.expiresAt) });
+  }
+
   return (
     <CouponCard
       kind={coupon.kind}
       value={coupon.value}
       source={coupon.source}
       title={getLocalizedText(coupon, 'name')}
-      description={
-        coupon.status === 'used' && coupon.usedAt
-          ? t('coupons.usedAt', { time: formatDateTime(coupon.usedAt) })
-          : `${validity} · ${terms}`
-      }
+      description={getDescription()}
       status={<CouponStatus coupon={coupon} />}
       actionLabel={isActive ? t('coupons.showBarcode') : undefined}
       isInactive={!isActive}

@@ -42,7 +42,7 @@ function CouponFace({ coupon }: { coupon: Coupon }) {
       ) : (
         <AmountText amount={coupon.value} variant="numeralLg" color={color} className="my-2" />
       )}
-      <AppText variant="heading2" color={color} className="mt-1 text-center">
+      <AppText variant="heading2" color={color} className="mt-1 self-stretch text-center">
         {getLocalizedText(coupon, 'name')}
       </AppText>
       <AppText variant="bodySmallStrong" color={color} className="text-center">

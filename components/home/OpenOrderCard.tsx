@@ -21,13 +21,13 @@ export default function OpenOrderCard({ order }: { order: OrderSummary }) {
     >
       <MenuImage imageUrl={firstLine?.thumbnailUrl} tint={firstLine?.tint} size={52} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <OrderStatusTag order={order} />
           <AppText variant="caption" color="textMuted" numberOfLines={1} className="shrink">
             {order.storeName}
           </AppText>
         </View>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {getOrderTitle(order.items)}
         </AppText>
       </View>

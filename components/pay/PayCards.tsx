@@ -17,10 +17,14 @@ import { useBalanceLabel } from '@/hooks/home/useBalanceLabel';
 import { useHome } from '@/hooks/home/useHome';
 import { useMaximumBrightness } from '@/hooks/home/useMaximumBrightness';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { Card } from '@/lib/api/cards';
 
 import PayBarcodePanel from './PayBarcodePanel';
+
+/** Shows the edge of the next card, and none of its text. */
+const PEEK_WIDTH = 12;
 
 interface PayCardsProps {
   /** Active cards, the main one first. */
@@ -63,7 +67,8 @@ function CardPage({ card, balanceLabel, isCompact }: CardPageProps) {
 export default function PayCards({ cards, updatedAt, onClose }: PayCardsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useIsShortScreen();
+  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsLargeText() || isShortScreen;
   const isOnline = useIsOnline();
   const balanceLabel = useBalanceLabel(updatedAt, !isOnline);
   const couponCount = useHome().data?.couponCount;
@@ -85,7 +90,7 @@ export default function PayCards({ cards, updatedAt, onClose }: PayCardsProps) {
 
   return (
     <>
-      <Carousel onIndexChange={setIndex} peekWidth={isCompact ? 12 : 24}>
+      <Carousel onIndexChange={setIndex} peekWidth={PEEK_WIDTH}>
         {cards.map((card) => (
           <CardPage key={card.id} card={card} balanceLabel={balanceLabel} isCompact={isCompact} />
         ))}

@@ -34,9 +34,9 @@ function PaySheetContent({ onClose }: Pick<PaySheetProps, 'onClose'>) {
   // The receipt's own sheet takes this one's place.
   useChangeListener('receipt', onClose);
 
-  function openCards() {
+  function openScreen(name: 'BuyCard' | 'RegisterCard') {
     onClose();
-    navigation.navigate('MemberTabs', { screen: 'Cards' });
+    navigation.navigate(name);
   }
 
   return (
@@ -49,7 +49,11 @@ function PaySheetContent({ onClose }: Pick<PaySheetProps, 'onClose'>) {
           artwork="noCards"
           title={t('home.noCard.title')}
           message={t('home.noCard.message')}
-          action={{ label: t('home.pay.openCards'), onPress: openCards }}
+          action={{ label: t('home.noCard.buy'), onPress: () => openScreen('BuyCard') }}
+          secondaryAction={{
+            label: t('home.noCard.register'),
+            onPress: () => openScreen('RegisterCard'),
+          }}
         />
       }
     >
