@@ -1,110 +1,22 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
+import { buildDeviceSession, buildPage } from '@/testing/fixtures/account';
 import type { StackRoute } from '@/testing/routes';
 
 import {
-  type Account,
   buyCard,
   createMember,
   createPhoneNumber,
-  readSignInCode,
+  LONG_NICKNAME,
   signInAs,
 } from '../support/accounts';
-import { changeSettings, openApp, type OpenAppOptions } from '../support/app';
+import { changeSettings } from '../support/app';
+import { captureError, captureOffline, waitForText } from '../support/captures';
 import { captureScreens } from '../support/screenshots';
+import { showRoute } from '../support/showRoute';
+import { stubResponse } from '../support/stubs';
 
 const MY_PAGE: StackRoute = { name: 'MemberTabs', params: { screen: 'MyPage' } };
 
-/** Opens `route` as the seeded member, unless `options` names another account. */
-async function showRoute(
-  page: Page,
-  route: StackRoute,
-  text: string | RegExp,
-  options: OpenAppOptions = {},
-) {
-  const account = options.account ?? (await signInAs('member'));
-  await openApp(page, { account, routes: [route], ...options });
-  await page.getByText(text).first().waitFor();
-}
-
-async function showCodeScreen(page: Page, t: TFunction): Promise<string> {
-  const phoneNumber = createPhoneNumber();
-  await openApp(page);
-  await page.getByRole('textbox').fill(phoneNumber);
-  await page.getByRole('button', { name: t('account.signIn.requestCode') }).click();
-  await page.getByRole('textbox', { name: t('account.code.label') }).waitFor();
-  return phoneNumber;
-}
-
-async function createLockedMember(): Promise<Account> {
-  const account = await createMember();
-  return {
-    ...account,
-    user: await account.request('PATCH /me', { body: { biometricLock: true } }),
-  };
-}
-
-captureScreens('sign-in', [
-  {
-    name: 'permission-notice',
-    async show(page, t) {
-      await openApp(page, { preferences: { hasSeenPermissionNotice: false } });
-      await page.getByText(t('account.permissions.continue')).waitFor();
-    },
-  },
-  {
-    name: 'sign-in',
-    async show(page) {
-      await openApp(page);
-      await page.getByRole('textbox').fill('01028471093');
-    },
-  },
-  {
-    name: 'code-error',
-    async show(page, t) {
-      const code = await readSignInCode(await showCodeScreen(page, t));
-      await page.getByRole('textbox').fill(code === '739204' ? '739205' : '739204');
-      await page.getByText(t('apiErrors.INVALID_CODE')).waitFor();
-    },
-  },
-  {
-    name: 'sign-up',
-    async show(page, t) {
-      const code = await readSignInCode(await showCodeScreen(page, t));
-      await page.getByRole('textbox').fill(code);
-      await page.getByRole('checkbox', { name: t('account.signUp.consent.age') }).click();
-    },
-  },
-  {
-    name: 'lock',
-    async show(page, t) {
-      await openApp(page, {
-        account: await createLockedMember(),
-        settings: { biometrics: 'failure' },
-      });
-      await page.getByText(t('account.lock.title')).waitFor();
-    },
-  },
-  {
-    name: 'sign-in-gift-offline',
-    isState: true,
-    async show(page, t) {
-      await openApp(page, { link: '/g/claim-code', settings: { connection: 'offline' } });
-      await page.getByRole('textbox').fill('01028471093');
-      await page.getByRole('button', { name: t('account.signIn.requestCode') }).click();
-      await page.getByText(t('apiErrors.CONNECTION_REQUIRED')).waitFor();
-    },
-  },
-  {
-    name: 'deletion-requested',
-    isState: true,
-    async show(page) {
-      await openApp(page, { preferences: { deletionOutcome: 'deletion_pending' } });
-      await page.getByRole('dialog').waitFor();
-    },
-  },
-]);
+const LONG_DEVICE_NAME = 'Samsung Galaxy Z Fold Special Edition (SM-F958N)';
 
 captureScreens('account', [
   { name: 'my-page', show: (page) => showRoute(page, MY_PAGE, /무료 음료|free drink/) },
@@ -131,24 +43,13 @@ captureScreens('account', [
   },
   {
     name: 'devices',
-    show: (page, t) => showRoute(page, { name: 'Devices' }, t('account.devices.current')),
-  },
-  {
-    name: 'notices',
-    show: (page, t) => showRoute(page, { name: 'Notices' }, t('account.notices.pinned')),
-  },
-  {
-    name: 'notice-detail',
     async show(page, t) {
-      await showRoute(page, { name: 'Notices' }, t('account.notices.pinned'));
-      await page.getByText(t('account.notices.pinned')).click();
-      await page.getByText('건대역사점').waitFor();
+      const identifier = createPhoneNumber();
+      await createMember({ identifier });
+      await showRoute(page, { name: 'Devices' }, t('account.devices.current'), {
+        account: await createMember({ identifier }),
+      });
     },
-  },
-  {
-    name: 'inbox',
-    show: (page, t) =>
-      showRoute(page, { name: 'NotificationInbox' }, t('account.inbox.kinds.coupon_issued.title')),
   },
   {
     name: 'delete-account',
@@ -206,7 +107,7 @@ captureScreens('account', [
     name: 'my-page-long-name-offline',
     isState: true,
     async show(page) {
-      const account = await createMember({ nickname: '아이스아메리카노만마시는성수동단골손님' });
+      const account = await createMember({ nickname: LONG_NICKNAME });
       await showRoute(page, MY_PAGE, /무료 음료/, { account });
       await changeSettings(page, { connection: 'offline' });
     },
@@ -240,22 +141,6 @@ captureScreens('account', [
     },
   },
   {
-    name: 'inbox-empty',
-    isState: true,
-    show: async (page, t) =>
-      showRoute(page, { name: 'NotificationInbox' }, t('account.inbox.emptyTitle'), {
-        account: await createMember(),
-      }),
-  },
-  {
-    name: 'notices-offline',
-    isState: true,
-    show: (page, t) =>
-      showRoute(page, { name: 'Notices' }, t('common.offline.title'), {
-        settings: { connection: 'offline' },
-      }),
-  },
-  {
     name: 'delete-account-blocked',
     isState: true,
     show: async (page, t) =>
@@ -263,4 +148,80 @@ captureScreens('account', [
         account: await signInAs('operator'),
       }),
   },
+  {
+    name: 'delete-account-confirmation',
+    isState: true,
+    async show(page, t) {
+      await showRoute(page, { name: 'DeleteAccount' }, t('account.deletion.heading'), {
+        account: await createMember(),
+      });
+      await page.getByRole('button', { name: t('account.deletion.submit') }).click();
+      await waitForText(page, t('account.deletion.confirmTitle'));
+    },
+  },
+  {
+    name: 'change-phone-code',
+    isState: true,
+    async show(page, t) {
+      await showRoute(
+        page,
+        { name: 'ChangeIdentifier', params: { kind: 'phone' } },
+        t('account.identifier.verifyWith'),
+        { account: await createMember() },
+      );
+      await page.getByRole('textbox').fill(createPhoneNumber());
+      await page.getByRole('button', { name: t('account.signIn.requestCode') }).click();
+      await waitForText(page, t('account.identifier.step.current'));
+    },
+  },
+  {
+    name: 'membership-empty',
+    isState: true,
+    async show(page, t) {
+      await showRoute(page, { name: 'Membership' }, t('account.level.emptyTitle'), {
+        account: await createMember(),
+      });
+      await page.getByText(t('account.level.emptyMessage')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'edit-profile-long-text',
+    isState: true,
+    async show(page, t) {
+      const account = await createMember({
+        identifier: `${createPhoneNumber()}.hanjan.membership@corporate.example.com`,
+        nickname: LONG_NICKNAME,
+      });
+      await showRoute(page, { name: 'EditProfile' }, t('account.profile.title'), { account });
+    },
+  },
+  {
+    name: 'devices-long-text',
+    isState: true,
+    async show(page) {
+      const otherSession = buildDeviceSession({
+        id: 'other',
+        deviceName: LONG_DEVICE_NAME,
+        isCurrent: false,
+      });
+      await stubResponse(page, '**/me/sessions', buildPage([buildDeviceSession(), otherSession]));
+      await showRoute(page, { name: 'Devices' }, LONG_DEVICE_NAME);
+    },
+  },
+  {
+    name: 'console-store-picker-no-results',
+    isState: true,
+    async show(page, t) {
+      await showRoute(page, { name: 'ConsoleStorePicker' }, /점$/, {
+        account: await signInAs('operator'),
+      });
+      await page.getByRole('searchbox').fill('없는 매장');
+      await waitForText(page, t('account.console.noResultsTitle'));
+    },
+  },
+  captureError('membership', 'member', { name: 'Membership' }),
+  captureError('devices', 'member', { name: 'Devices' }),
+  captureError('delete-account', 'member', { name: 'DeleteAccount' }),
+  captureOffline('membership', { name: 'Membership' }),
+  captureOffline('devices', { name: 'Devices' }),
 ]);

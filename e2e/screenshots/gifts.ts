@@ -1,25 +1,41 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { StackRoute } from '@/testing/routes';
 
-import { type Account, buyCard, createMember, createPhoneNumber } from '../support/accounts';
+import {
+  type Account,
+  buyCard,
+  createMember,
+  createPhoneNumber,
+  LONG_NICKNAME,
+} from '../support/accounts';
 import { openApp, type OpenAppOptions } from '../support/app';
+import { captureError, captureOffline, waitForText } from '../support/captures';
+import { buyLoadedCard } from '../support/cards';
 import { API_URL } from '../support/environment';
 import { sendGift } from '../support/gifts';
 import { captureScreens } from '../support/screenshots';
 
 const MESSAGE = '생일 축하해!\n바쁜 날에도 커피 한잔은 꼭 챙겨.';
+const LONG_GIFT = {
+  nickname: LONG_NICKNAME,
+  message: '올해도 정말 고생 많았어, 고마워! '.repeat(5),
+};
+const UNKNOWN_CLAIM_CODE = 'A'.repeat(21);
+const CLAIM_SCREEN: StackRoute = { name: 'GiftClaim', params: { claimCode: UNKNOWN_CLAIM_CODE } };
 
 function openScreen(page: Page, account: Account, route: StackRoute, options?: OpenAppOptions) {
   return openApp(page, { account, routes: [{ name: 'MemberTabs' }, route], ...options });
 }
 
-async function createGift() {
+async function createGift({ nickname = '모카홀릭', message = MESSAGE } = {}) {
   const recipientPhone = createPhoneNumber();
-  const sender = await createMember({ nickname: '모카홀릭' });
+  const sender = await createMember({ nickname });
   const recipient = await createMember({ identifier: recipientPhone });
-  const gift = await sendGift(sender, { recipientPhone, message: MESSAGE });
+  const gift = await sendGift(sender, { recipientPhone, message });
   return { sender, recipient, recipientPhone, gift, path: { claim_code: gift.claimCode } };
 }
 
@@ -49,6 +65,18 @@ async function reviewGift(page: Page, t: TFunction) {
     .last()
     .click();
   await page.getByText('테스트 신용카드').waitFor();
+}
+
+/** The page relies on a phone's Korean font, which the machine that runs the browser may lack. */
+async function openLinkPage(page: Page) {
+  await page.goto(`${API_URL}/g/${UNKNOWN_CLAIM_CODE}`);
+  await page.evaluate(
+    async (base64) => {
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      document.fonts.add(await new FontFace('Pretendard', bytes).load());
+    },
+    readFileSync('assets/fonts/Pretendard-Medium.otf', 'base64'),
+  );
 }
 
 captureScreens('gifts', [
@@ -159,10 +187,48 @@ captureScreens('gifts', [
   {
     name: 'claim-not-found',
     isState: true,
-    show: async (page) => openGift(page, await createMember(), 'A'.repeat(21)),
+    show: async (page) => openGift(page, await createMember(), UNKNOWN_CLAIM_CODE),
+  },
+  { name: 'link-page', show: openLinkPage },
+  {
+    name: 'claim-long-text',
+    async show(page) {
+      const { recipient, gift } = await createGift(LONG_GIFT);
+      await openGift(page, recipient, gift.claimCode);
+    },
   },
   {
-    name: 'link-page',
-    show: (page) => page.goto(`${API_URL}/g/${'A'.repeat(21)}`),
+    name: 'list-long-text',
+    isState: true,
+    async show(page, t) {
+      await openScreen(page, (await createGift(LONG_GIFT)).recipient, { name: 'GiftList' });
+      await waitForText(page, t('gifts.list.open'));
+    },
   },
+  {
+    name: 'claim-limit-refusal',
+    isState: true,
+    async show(page, t) {
+      const { recipient, gift } = await createGift();
+      await buyLoadedCard(recipient, 480_000);
+      await openGift(page, recipient, gift.claimCode);
+      await page.getByRole('button', { name: t('gifts.claim.accept') }).click();
+      await waitForText(page, t('gifts.claim.limitTitle'));
+    },
+  },
+  {
+    name: 'cancel-confirmation',
+    isState: true,
+    async show(page, t) {
+      const { sender, gift } = await createGift();
+      await openGift(page, sender, gift.claimCode);
+      await page.getByRole('button', { name: t('gifts.cancel.action') }).click();
+      await waitForText(page, t('gifts.cancel.title'));
+    },
+  },
+  captureError('compose', 'member', { name: 'GiftCompose' }),
+  captureError('list', 'member', { name: 'GiftList' }),
+  captureError('claim', 'member', CLAIM_SCREEN),
+  captureOffline('compose', { name: 'GiftCompose' }),
+  captureOffline('claim', CLAIM_SCREEN),
 ]);

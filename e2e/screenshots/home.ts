@@ -1,28 +1,30 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import {
-  addPaymentMethod,
   buyCard,
   createMember,
   createPhoneNumber,
+  LONG_NICKNAME,
   signInAs,
   type Account,
 } from '../support/accounts';
 import { changeSettings, openApp } from '../support/app';
+import { waitForText } from '../support/captures';
+import { buyLoadedCard, setLongNickname } from '../support/cards';
 import { requestBarcode } from '../support/counter';
 import { sendGift } from '../support/gifts';
 import { advanceOrder, placeOrder } from '../support/orders';
 import { chargeBarcode } from '../support/sales';
 import { captureScreens } from '../support/screenshots';
 
-const COUPON_ROUTES = [{ name: 'MemberTabs' as const }, { name: 'Coupons' as const }];
-
 async function openHome(page: Page, t: TFunction, account?: Account) {
   await openApp(page, { account: account ?? (await signInAs('member')) });
   await page.getByRole('img', { name: t('home.barcode.label') }).waitFor();
+}
+
+function pressPay(page: Page, t: TFunction) {
+  return page.getByRole('button', { name: t('app.tabs.pay'), exact: true }).click();
 }
 
 /** Completes an order of `unitCount` salt breads while the member looks at Home. */
@@ -35,26 +37,15 @@ async function earnOnHome(page: Page, t: TFunction, account: Account, unitCount:
 
 /** A member with 30 tam and 6 stamps, and enough left for 10 more units. */
 async function createRegularMember(): Promise<Account> {
-  const account = await createMember();
-  const card = await buyCard(account, 100_000);
-  const { id: paymentMethodId } = await addPaymentMethod(account);
-  await account.request('POST /cards/{card_id}/topup', {
-    path: { card_id: card.id },
-    body: { amount: 50_000, paymentMethodId },
-    idempotencyKey: randomUUID(),
-  });
+  const account = await createMember({ nickname: '서연' });
+  const card = await buyLoadedCard(account, 150_000);
   await chargeBarcode(await requestBarcode(account, card.id), { 'Salt bread': 15 });
   await chargeBarcode(await requestBarcode(account, card.id), { 'Salt bread': 15 });
   return { ...account, user: await account.request('GET /me') };
 }
 
-async function openCoupons(page: Page, t: TFunction) {
-  await openApp(page, { account: await signInAs('member'), routes: COUPON_ROUTES });
-  await page.getByText(t('coupons.showBarcode')).first().waitFor();
-}
-
 captureScreens('home', [
-  { name: 'home', show: openHome },
+  { name: 'home', show: async (page, t) => openHome(page, t, await createRegularMember()) },
   {
     name: 'home-scrolled',
     async show(page, t) {
@@ -67,7 +58,7 @@ captureScreens('home', [
     name: 'pay-sheet',
     async show(page, t) {
       await openHome(page, t);
-      await page.getByRole('button', { name: t('app.tabs.pay'), exact: true }).click();
+      await pressPay(page, t);
       await page.getByRole('button', { name: t('home.pay.renew') }).waitFor();
     },
   },
@@ -91,7 +82,7 @@ captureScreens('home', [
       const identifier = createPhoneNumber();
       const account = await createMember({
         identifier,
-        nickname: '아이스아메리카노만마시는아주긴이름의회원',
+        nickname: LONG_NICKNAME,
       });
       await buyCard(account);
       await sendGift(await createMember({ nickname: '모카' }), {
@@ -113,7 +104,7 @@ captureScreens('home', [
   {
     name: 'home-offline',
     async show(page, t) {
-      await openHome(page, t);
+      await openHome(page, t, await createRegularMember());
       await changeSettings(page, { connection: 'offline' });
       await page.getByText(t('home.barcode.offline')).waitFor();
     },
@@ -151,30 +142,45 @@ captureScreens('home', [
       await page.getByText(t('coupons.level.title', { level: 'GOLD' })).waitFor();
     },
   },
-]);
-
-captureScreens('coupons', [
-  { name: 'coupons', show: openCoupons },
   {
-    name: 'coupon-sheet',
-    async show(page, t) {
-      await openCoupons(page, t);
-      await page.getByText(t('coupons.showBarcode')).first().click();
-    },
-  },
-  {
-    name: 'coupons-past',
-    async show(page, t) {
-      await openCoupons(page, t);
-      await page.getByRole('tab', { name: t('coupons.tabs.past') }).click();
-    },
-  },
-  {
-    name: 'coupons-empty',
+    name: 'pay-sheet-no-card',
     isState: true,
     async show(page, t) {
-      await openApp(page, { account: await createMember(), routes: COUPON_ROUTES });
-      await page.getByText(t('coupons.empty.title')).waitFor();
+      await openApp(page, { account: await createMember() });
+      await pressPay(page, t);
+      await page.getByRole('dialog').getByText(t('home.noCard.title')).waitFor();
+    },
+  },
+  {
+    name: 'pay-sheet-offline',
+    isState: true,
+    async show(page, t) {
+      await openHome(page, t);
+      await changeSettings(page, { connection: 'offline' });
+      await pressPay(page, t);
+      await page.getByRole('dialog').getByText(t('home.barcode.offline')).waitFor();
+    },
+  },
+  {
+    name: 'pay-sheet-long-text',
+    isState: true,
+    async show(page, t) {
+      const account = await createMember();
+      await setLongNickname(account, (await buyLoadedCard(account, 500_000)).id);
+      await openHome(page, t, account);
+      await pressPay(page, t);
+      await page.getByRole('button', { name: t('home.pay.renew') }).waitFor();
+    },
+  },
+  {
+    name: 'barcode-error',
+    isState: true,
+    async show(page, t) {
+      await page.route('**/barcode', (route) =>
+        route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR' } }),
+      );
+      await openApp(page, { account: await signInAs('member') });
+      await waitForText(page, t('home.barcode.unavailable'));
     },
   },
 ]);

@@ -2,12 +2,16 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import axios from 'axios';
 
+import type { CardDesign } from '@/lib/api/cards';
 import { createHttpClient, type HttpClient } from '@/lib/api/httpClient';
 import type { Session } from '@/stores/sessionStore';
 
 import { API_URL } from './environment';
 
 axios.defaults.proxy = false;
+
+/** As long as a nickname can be, with no space to wrap at. */
+export const LONG_NICKNAME = '아이스아메리카노만마시는아주긴이름의회원';
 
 export interface Account extends Session {
   /** Calls the real API as this account, to arrange or check what a test does not do on screen. */
@@ -71,10 +75,10 @@ export function addPaymentMethod(
 }
 
 /** Adds a payment method that approves, and buys a mobile card with it. */
-export async function buyCard(account: Account, amount = 50_000) {
+export async function buyCard(account: Account, amount = 50_000, design: CardDesign = 'moon-jar') {
   const { id: paymentMethodId } = await addPaymentMethod(account);
   return account.request('POST /cards/mobile', {
-    body: { design: 'moon-jar', amount, paymentMethodId },
+    body: { design, amount, paymentMethodId },
     idempotencyKey: randomUUID(),
   });
 }

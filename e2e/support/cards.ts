@@ -5,7 +5,14 @@ import type { Page } from '@playwright/test';
 import { MAX_TOPUP_AMOUNT } from '@/lib/cards/limits';
 import type { StackRoute } from '@/testing/routes';
 
-import { type Account, addPaymentMethod, buyCard, postDevRoute, signInAs } from './accounts';
+import {
+  type Account,
+  addPaymentMethod,
+  buyCard,
+  createMember,
+  postDevRoute,
+  signInAs,
+} from './accounts';
 import { openApp } from './app';
 import { requestBarcode } from './counter';
 
@@ -46,4 +53,34 @@ export async function payInStore(account: Account, cardId: string, amount: numbe
     body: { barcode, amount },
     idempotencyKey: randomUUID(),
   });
+}
+
+export function setLongNickname(account: Account, cardId: string) {
+  return account.request('PATCH /cards/{card_id}', {
+    path: { card_id: cardId },
+    body: { nickname: '출근길에 매일 쓰는 우리 팀 공용카드' },
+  });
+}
+
+export async function enableAutoTopup(account: Account, cardId: string) {
+  const { id: paymentMethodId } = await addPaymentMethod(account);
+  await account.request('PUT /cards/{card_id}/autotopup', {
+    path: { card_id: cardId },
+    body: { mode: 'threshold', threshold: 10_000, amount: 30_000, paymentMethodId, enabled: true },
+  });
+}
+
+type CardScreenName = 'CardDetail' | 'Topup' | 'AutoTopup' | 'BalanceTransfer' | 'CashOut';
+
+export interface CardOptions {
+  balance?: number;
+  prepare?: (account: Account, cardId: string) => Promise<unknown>;
+}
+
+/** Opens a screen of a new member's only card. */
+export async function openCardScreen(page: Page, name: CardScreenName, options: CardOptions = {}) {
+  const account = await createMember();
+  const { id: cardId } = await buyLoadedCard(account, options.balance ?? 50_000);
+  await options.prepare?.(account, cardId);
+  await openCards(page, account, { name, params: { cardId } });
 }
