@@ -13,7 +13,7 @@ import { useDevicePosition } from './useDevicePosition';
 import { useOrderPreferences, useSavePlate } from './useOrderPreferences';
 import { useStores } from './useStores';
 
-/** Few enough to keep the button in view, with the field that a mode adds. */
+/** Few enough to keep the store search in view, with the field that a mode adds. */
 const SUGGESTION_COUNTS = { pickup: 3, drive: 2, delivery: 2 };
 
 export interface OrderDraft {

@@ -1,7 +1,9 @@
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
+
 import { isSelectionOffered, resolveOptions } from './options';
 import type { MenuItem, OptionSelection } from './types';
 
-export const MAX_LINE_QUANTITY = 20;
+export const MAX_LINE_QUANTITY = REQUEST_LIMITS.LineRequest.quantity.max;
 export const MAX_CART_UNITS = 50;
 
 /** The same fields as a line of an order request. */

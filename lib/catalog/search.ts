@@ -3,6 +3,9 @@ const FIRST_SYLLABLE = '가'.charCodeAt(0);
 const FINAL_CONSONANT_COUNT = 28;
 const SYLLABLES_PER_INITIAL = 21 * FINAL_CONSONANT_COUNT;
 
+/** Accented Latin letters, combining accents and the jamo of decomposed Hangul. */
+const UNNORMALIZED_CHARACTER = /[\u00c0-\u036f\u1100-\u11ff\u1e00-\u1eff]/;
+
 function createSyllableRange(firstCode: number, count: number): string {
   return `${String.fromCharCode(firstCode)}-${String.fromCharCode(firstCode + count - 1)}`;
 }
@@ -23,6 +26,8 @@ function createCharacterPattern(character: string, isBeingTyped: boolean): strin
 
 /** Composes Hangul, and drops the accents of Latin letters. */
 function normalizeText(text: string): string {
+  // Hermes normalizes through the platform, which is too slow for every store on every keystroke.
+  if (!UNNORMALIZED_CHARACTER.test(text)) return text;
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

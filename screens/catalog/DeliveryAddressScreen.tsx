@@ -6,11 +6,12 @@ import { Screen, ScreenHeader, showSubmitError, useAppForm } from '@/components/
 import { useCartStore } from '@/hooks/catalog/useCartStore';
 import { useDevicePosition } from '@/hooks/catalog/useDevicePosition';
 import { useSaveAddress } from '@/hooks/catalog/useOrderPreferences';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { Coordinates } from '@/lib/device/types';
 import { countCharacters } from '@/lib/format';
 import type { RootScreenProps } from '@/types/navigation';
 
-const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = REQUEST_LIMITS.SavedAddressRequest.address.max;
 
 export default function DeliveryAddressScreen({ navigation }: RootScreenProps<'DeliveryAddress'>) {
   const { t } = useTranslation();

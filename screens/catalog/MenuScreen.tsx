@@ -14,6 +14,7 @@ import { useMenu } from '@/hooks/catalog/useMenu';
 import { useMenuSections } from '@/hooks/catalog/useMenuSections';
 import { useStores } from '@/hooks/catalog/useStores';
 import { useStoreState } from '@/hooks/catalog/useStoreState';
+import { usePreventBack } from '@/hooks/shared/usePreventBack';
 import { searchMenu } from '@/lib/catalog/menuSections';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -28,6 +29,7 @@ export default function MenuScreen({ navigation }: RootScreenProps<'Menu'>) {
   const { unavailableLines } = useCheckedCart();
 
   const isSearching = searchText !== null;
+  usePreventBack(isSearching, () => setSearchText(null));
   const items =
     menu && (isSearching ? searchMenu(menu, searchText) : (selectedSection?.items ?? []));
   const changeStore = () => navigation.navigate('OrderSetup', { isChange: true });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { InlineNotice, ListRow, RowGroup, SectionHeader, SurfaceCard } from '@/components/shared';
 import { useDevicePosition } from '@/hooks/catalog/useDevicePosition';
@@ -9,8 +8,8 @@ import { STATUS_REFRESH_INTERVAL_MS } from '@/lib/catalog/hours';
 import { locateStore } from '@/lib/catalog/storeLists';
 import type { Store, StoreState } from '@/lib/catalog/types';
 import { formatDistance } from '@/lib/format';
-import { showToast } from '@/stores/toastStore';
 
+import CallStoreRow from '../CallStoreRow';
 import StoreClosedNotice from '../StoreClosedNotice';
 import StoreMap from '../StoreMap';
 import StoreSummary from '../StoreSummary';
@@ -30,12 +29,6 @@ export default function StoreDetails({ store, state }: StoreDetailsProps) {
   const { viewport } = useMapViewport({ center: store, zoom: STREET_ZOOM });
   const now = useCurrentTime(STATUS_REFRESH_INTERVAL_MS);
 
-  function callStore() {
-    Linking.openURL(`tel:${store.phone}`).catch(() =>
-      showToast(t('catalog.store.callFailed'), 'error'),
-    );
-  }
-
   return (
     <>
       <StoreMap
@@ -45,26 +38,20 @@ export default function StoreDetails({ store, state }: StoreDetailsProps) {
         className="h-52 rounded-card"
       />
       <SurfaceCard>
-        <StoreSummary store={locateStore(store, position)} now={now} />
+        <StoreSummary store={locateStore(store, position)} now={now} hasFullText />
       </SurfaceCard>
       <StoreClosedNotice state={state} />
       {store.cardExcluded && (
         <InlineNotice icon="slash" message={t('catalog.store.cardExcludedHint')} />
       )}
       <RowGroup>
-        <ListRow
-          icon="phone"
-          tone="success"
-          title={t('catalog.store.call')}
-          value={store.phone}
-          onPress={callStore}
-        />
+        <CallStoreRow phone={store.phone} />
         {store.deliveryRadiusM > 0 && (
           <ListRow
             icon="truck"
             tone="secondary"
             title={t('catalog.store.deliveryRadius')}
-            value={formatDistance(store.deliveryRadiusM)}
+            subtitle={formatDistance(store.deliveryRadiusM)}
           />
         )}
       </RowGroup>

@@ -20,7 +20,12 @@ import LocationNotice from '../LocationNotice';
 import StoreCard, { StoreCardSkeletons } from '../StoreCard';
 import { VIEW_SWITCH_CLEARANCE } from './ViewSwitch';
 
-function NoStoresView({ finder }: { finder: StoreFinder }) {
+interface StoreListViewProps {
+  finder: StoreFinder;
+  onClearCriteria: () => void;
+}
+
+function NoStoresView({ finder, onClearCriteria }: StoreListViewProps) {
   const { t } = useTranslation();
   if (!finder.isNarrowed)
     return (
@@ -33,12 +38,12 @@ function NoStoresView({ finder }: { finder: StoreFinder }) {
     <EmptyStateView
       title={t('catalog.finder.noMatch')}
       message={t('catalog.finder.noMatchHint')}
-      secondaryAction={{ label: t('catalog.finder.showAll'), onPress: finder.clearCriteria }}
+      secondaryAction={{ label: t('catalog.finder.showAll'), onPress: onClearCriteria }}
     />
   );
 }
 
-export default function StoreListView({ finder }: { finder: StoreFinder }) {
+export default function StoreListView({ finder, onClearCriteria }: StoreListViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isRegionSortChosen, setIsRegionSortChosen] = useState(false);
@@ -87,13 +92,13 @@ export default function StoreListView({ finder }: { finder: StoreFinder }) {
   return (
     <PagedList
       // A new result starts at its top.
-      key={[finder.searchText, ...finder.filters].join()}
+      key={finder.criteriaKey}
       query={{ ...query, data: stores }}
       layout="cards"
       renderItem={renderStore}
       header={locationNotice || title}
       skeleton={<StoreCardSkeletons count={5} />}
-      empty={<NoStoresView finder={finder} />}
+      empty={<NoStoresView finder={finder} onClearCriteria={onClearCriteria} />}
       footer={<View style={{ height: VIEW_SWITCH_CLEARANCE - 24 }} />}
     />
   );

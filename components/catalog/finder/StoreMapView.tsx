@@ -18,6 +18,7 @@ import { VIEW_SWITCH_CLEARANCE } from './ViewSwitch';
 interface StoreMapViewProps {
   finder: StoreFinder;
   preferredMode: OrderMode;
+  onClearCriteria: () => void;
 }
 
 /** The store that the member pressed, or else the best match, which the map then follows. */
@@ -38,7 +39,11 @@ function useMapSelection({ query, location, isNarrowed }: StoreFinder) {
 }
 
 /** Fills the screen, under the search box and the filters. */
-export default function StoreMapView({ finder, preferredMode }: StoreMapViewProps) {
+export default function StoreMapView({
+  finder,
+  preferredMode,
+  onClearCriteria,
+}: StoreMapViewProps) {
   const { t } = useTranslation();
   const { query, location, recentStoreIds, now } = finder;
   const { viewport, centerOn, selectedStore, selectStore } = useMapSelection(finder);
@@ -70,7 +75,7 @@ export default function StoreMapView({ finder, preferredMode }: StoreMapViewProp
             message={t('catalog.finder.noMatch')}
             action={
               finder.isNarrowed
-                ? { label: t('catalog.finder.showAll'), onPress: finder.clearCriteria }
+                ? { label: t('catalog.finder.showAll'), onPress: onClearCriteria }
                 : undefined
             }
           />

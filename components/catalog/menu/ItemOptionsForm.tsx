@@ -27,14 +27,12 @@ function ItemTitle({ item }: { item: MenuItem }) {
   const description = getLocalizedText(item, 'description');
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <AppText variant="heading1" role="heading" className="shrink">
-            {getLocalizedText(item, 'name')}
-          </AppText>
-          {item.earnsReward && <Tag label={t('catalog.item.earns')} tone="reward" icon="award" />}
-        </View>
-        <AmountText amount={item.price} variant="numeralSm" />
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <AppText variant="heading1" role="heading" className="shrink">
+          {getLocalizedText(item, 'name')}
+        </AppText>
+        {item.earnsReward && <Tag label={t('catalog.item.earns')} tone="reward" icon="award" />}
+        <AmountText amount={item.price} variant="numeralSm" className="ml-auto" />
       </View>
       {description !== '' && (
         <AppText variant="bodySmall" color="textMuted">

@@ -17,7 +17,7 @@ interface MenuHeaderProps {
   storeName: string | undefined;
   /** Null while the search box is closed. */
   searchText: string | null;
-  onSearchTextChange: (text: string | null) => void;
+  onSearchTextChange: (text: string) => void;
   onChangeStore: () => void;
 }
 
@@ -33,7 +33,7 @@ export default function MenuHeader({
 
   if (searchText !== null) {
     return (
-      <ScreenHeader onBack={() => onSearchTextChange(null)}>
+      <ScreenHeader>
         <SearchBox
           autoFocus
           value={searchText}

@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
-import { OfflineStateView, QueryView, Screen } from '@/components/shared';
+import { Button, OfflineStateView, QueryView, Screen } from '@/components/shared';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { type OrderDraft, useOrderSetup } from '@/hooks/catalog/useOrderSetup';
@@ -16,6 +16,8 @@ import NoStoreView from './NoStoreView';
 import OrderModePicker from './OrderModePicker';
 import PlateField from './PlateField';
 import StoreChoice from './StoreChoice';
+import StoreConfirmation from './StoreConfirmation';
+import StorePickerSheet from './StorePickerSheet';
 
 interface OrderSetupFormProps {
   header: ReactNode;
@@ -36,8 +38,10 @@ export default function OrderSetupForm({
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const setup = useOrderSetup(initialDraft);
-  const { mode, address, storesQuery } = setup;
+  const { mode, address, storesQuery, selectedStore } = setup;
   const [plateError, setPlateError] = useState<string>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
   const plateInputRef = useRef<TextInput>(null);
 
   function changePlate(plate: string) {
@@ -48,6 +52,7 @@ export default function OrderSetupForm({
   async function handleConfirm(storeId: string) {
     try {
       await setup.confirmSetup(storeId);
+      Keyboard.dismiss();
       onDone();
     } catch (error) {
       if (!hasErrorCode(error, 'INVALID_INPUT')) return showToast(getErrorMessage(error), 'error');
@@ -64,8 +69,15 @@ export default function OrderSetupForm({
       </Screen>
     );
   }
+  const footer = selectedStore ? (
+    <StoreConfirmation store={selectedStore} onConfirm={() => handleConfirm(selectedStore.id)} />
+  ) : (
+    setup.stores.length > 0 && (
+      <Button label={t('catalog.setup.find')} icon="search" onPress={openPicker} />
+    )
+  );
   return (
-    <Screen header={header} onRefresh={storesQuery.refetch}>
+    <Screen header={header} footer={footer} onRefresh={storesQuery.refetch}>
       <OrderModePicker value={mode} onChange={(newMode) => setup.updateDraft({ mode: newMode })} />
       {mode === 'drive' && (
         <PlateField
@@ -82,8 +94,13 @@ export default function OrderSetupForm({
         isEmpty={() => setup.stores.length === 0}
         empty={<NoStoreView setup={setup} />}
       >
-        {() => <StoreChoice setup={setup} hasMapLink={hasMapLink} onConfirm={handleConfirm} />}
+        {() => <StoreChoice setup={setup} hasMapLink={hasMapLink} onFindStore={openPicker} />}
       </QueryView>
+      <StorePickerSheet
+        setup={setup}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+      />
     </Screen>
   );
 }

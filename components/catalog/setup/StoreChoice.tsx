@@ -1,55 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  EmptyStateView,
-  InlineNotice,
-  SectionHeader,
-  SkeletonGroup,
-  TextButton,
-} from '@/components/shared';
+import { EmptyStateView, SectionHeader, SkeletonGroup, TextButton } from '@/components/shared';
 import type { OrderSetup } from '@/hooks/catalog/useOrderSetup';
-import { useStoreState } from '@/hooks/catalog/useStoreState';
-import type { Store } from '@/lib/catalog/types';
 
 import LocationNotice from '../LocationNotice';
 import StoreCard, { StoreCardSkeletons } from '../StoreCard';
-import StoreClosedNotice from '../StoreClosedNotice';
-import StorePickerSheet from './StorePickerSheet';
 
 interface StoreChoiceProps {
   setup: OrderSetup;
   /** The map leads on to the menu, so a screen that must go back leaves it out. */
   hasMapLink: boolean;
-  onConfirm: (storeId: string) => Promise<void>;
+  onFindStore: () => void;
 }
 
-function ConfirmButton({ store, onPress }: { store: Store; onPress: () => Promise<void> }) {
-  const { t } = useTranslation();
-  const state = useStoreState(store.id).data;
-  const isClosed = state?.isTakingOrders === false;
-  return (
-    <>
-      <StoreClosedNotice state={state} />
-      {store.cardExcluded && (
-        <InlineNotice icon="slash" message={t('catalog.store.cardExcludedHint')} />
-      )}
-      <Button
-        label={t(isClosed ? 'catalog.setup.browse' : 'catalog.setup.confirm', { name: store.name })}
-        variant={isClosed ? 'soft' : 'primary'}
-        onPress={onPress}
-      />
-    </>
-  );
-}
-
-export default function StoreChoice({ setup, hasMapLink, onConfirm }: StoreChoiceProps) {
+export default function StoreChoice({ setup, hasMapLink, onFindStore }: StoreChoiceProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { mode, location, stores, suggestedStores, selectedStore } = setup;
   const isDelivery = mode === 'delivery';
   const title = t(
@@ -61,7 +29,6 @@ export default function StoreChoice({ setup, hasMapLink, onConfirm }: StoreChoic
     label: t('catalog.setup.showMap'),
     onPress: () => navigation.navigate('Stores', { view: 'map', mode }),
   };
-  const openPicker = () => setIsPickerOpen(true);
 
   return (
     <>
@@ -78,7 +45,10 @@ export default function StoreChoice({ setup, hasMapLink, onConfirm }: StoreChoic
           <StoreCardSkeletons count={2} />
         </SkeletonGroup>
       )}
-      {selectedStore ? (
+      {!selectedStore && !location.isLocating && (
+        <EmptyStateView icon="coffee" title={t('catalog.setup.chooseStore')} />
+      )}
+      {selectedStore && (
         <>
           <View role="radiogroup" aria-label={title} className="gap-2.5">
             {suggestedStores.map((store) => (
@@ -92,29 +62,18 @@ export default function StoreChoice({ setup, hasMapLink, onConfirm }: StoreChoic
               />
             ))}
           </View>
-          <ConfirmButton store={selectedStore} onPress={() => onConfirm(selectedStore.id)} />
+
           {stores.length > suggestedStores.length && (
             <TextButton
               label={t('catalog.setup.findOther')}
               icon="search"
               color="textMuted"
               className="-mt-2 self-center"
-              onPress={openPicker}
+              onPress={onFindStore}
             />
           )}
         </>
-      ) : (
-        <EmptyStateView
-          icon="coffee"
-          title={t('catalog.setup.chooseStore')}
-          action={{ label: t('catalog.setup.find'), icon: 'search', onPress: openPicker }}
-        />
       )}
-      <StorePickerSheet
-        setup={setup}
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -24,6 +24,7 @@ interface StorePickerSheetProps {
 function StorePicker({ setup, onClose }: Omit<StorePickerSheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
   const { storesQuery, stores, selectedStore, recentStoreIds, now } = setup;
 
   function renderStore(store: LocatedStore) {
@@ -57,10 +58,10 @@ function StorePicker({ setup, onClose }: Omit<StorePickerSheetProps, 'isOpen'>) 
         placeholder={t('catalog.finder.search')}
       />
       <PagedList
-        key={searchText}
+        key={deferredSearchText}
         layout="plain"
         query={{
-          data: searchStores(stores, searchText),
+          data: searchStores(stores, deferredSearchText),
           error: null,
           refetch: storesQuery.refetch,
         }}

@@ -45,6 +45,15 @@ describe('the menu', () => {
     expect(await screen.findByText('소금빵')).toBeOnTheScreen();
   });
 
+  it('closes the search, not the screen, on going back', async () => {
+    await renderMenu();
+    await pressControl('메뉴 검색');
+
+    await pressControl('뒤로');
+
+    expect(screen.getByRole('radio', { name: '베이커리' })).toBeOnTheScreen();
+  });
+
   it('marks an item sold out on a live message', async () => {
     const { api, device } = await renderMenu();
     api.setResponses({

@@ -187,6 +187,7 @@ describe('the store map', () => {
   it('shows the attribution that Mapbox requires when the build has a token', async () => {
     await renderCatalog({ routes: mapRoutes, config: { mapboxToken: 'pk.test' } });
 
+    expect(screen.getByLabelText('Mapbox')).toBeOnTheScreen();
     expect(screen.getByRole('link', { name: '© Mapbox' })).toBeOnTheScreen();
   });
 });
