@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AmountText, AppText, Button, MenuImage, SurfaceCard } from '@/components/shared';
 import { useLineText } from '@/hooks/orders/useLineText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import type { OrderSummary } from '@/lib/api/orders';
 import { isOrderOpen } from '@/lib/orders/progress';
 
@@ -20,7 +20,7 @@ export default function OrderHistoryCard({ order, onPress, onReorder }: OrderHis
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const title = useLineText().getOrderTitle(order.items);
-  const imageSize = useIsNarrowScreen() ? 48 : 72;
+  const imageSize = useIsCompactLayout() ? 48 : 72;
   const [firstLine] = order.items;
   const isOpen = isOrderOpen(order);
   return (

@@ -3,11 +3,10 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useApi } from '@/hooks/app/useApi';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useCartStore } from '@/hooks/catalog/useCartStore';
-import { useDevicePosition } from '@/hooks/catalog/useDevicePosition';
+import { useCartStoreDistance } from '@/hooks/catalog/useCartStoreDistance';
 import { useMenu } from '@/hooks/catalog/useMenu';
 import { useStoreState } from '@/hooks/catalog/useStoreState';
 import type { QuoteRequest } from '@/lib/api/orders';
-import { calculateDistanceM } from '@/lib/catalog/distance';
 import { createQuoteRequest } from '@/lib/orders/checkout';
 
 import { QUEUE_POLL_INTERVAL_MS } from './useOrders';
@@ -33,7 +32,7 @@ export function useCheckout() {
   const menuQuery = useMenu();
   const storeQuery = useStoreState(cart.storeId);
   const store = storeQuery.data?.store;
-  const { position } = useDevicePosition();
+  const distanceM = useCartStoreDistance();
   const paySource = usePaySource(!store?.cardExcluded);
 
   const cartRequest = createQuoteRequest(cart);
@@ -42,7 +41,6 @@ export function useCheckout() {
       ? { ...cartRequest, ...paySource.requestFields }
       : null;
   const quoteQuery = useQuote(request);
-  const origin = cart.mode === 'delivery' ? cart.address : position;
 
   const queries = [menuQuery, paySource.cardsQuery, ...(cart.storeId ? [storeQuery] : [])];
   const missingQueries = queries.filter((query) => !query.data);
@@ -55,7 +53,7 @@ export function useCheckout() {
     reload: () => Promise.all(queries.map((query) => query.refetch())),
     cart,
     store,
-    distanceM: store && origin ? calculateDistanceM(origin, store) : null,
+    distanceM,
     paySource,
     request,
     quoteQuery,

@@ -1,9 +1,10 @@
 import { getStringDetail, hasErrorCode } from '@/lib/api/errors';
 import type { OrderMode, QuoteRequest } from '@/lib/api/orders';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { CartLine } from '@/lib/catalog/cartLines';
 import type { DeliveryAddress } from '@/lib/catalog/types';
 
-export const MAX_NOTE_LENGTH = 100;
+export const MAX_NOTE_LENGTH = REQUEST_LIMITS.OrderRequest.note.max;
 const FAR_STORE_DISTANCE_M = 2000;
 
 interface OrderDraft {

@@ -10,11 +10,10 @@ import OrderTimeline from '@/components/orders/status/OrderTimeline';
 import QueueCard from '@/components/orders/status/QueueCard';
 import RefundNotice from '@/components/orders/status/RefundNotice';
 import { Button, QueryView, Screen, ScreenHeader, Skeleton } from '@/components/shared';
-import { useChangeListener } from '@/hooks/app/useChangeListener';
 import { useOrder } from '@/hooks/orders/useOrders';
+import { useReadyHaptic } from '@/hooks/orders/useReadyHaptic';
 import { useReorder } from '@/hooks/orders/useReorder';
 import type { OrderDetail } from '@/lib/api/orders';
-import { playHaptic } from '@/lib/haptics';
 import { isOrderOpen } from '@/lib/orders/progress';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -46,9 +45,7 @@ export default function OrderStatusScreen({ route }: RootScreenProps<'OrderStatu
   const { t } = useTranslation();
   const query = useOrder(route.params.orderId);
   const reorder = useReorder();
-  useChangeListener('order', ({ id, status }) => {
-    if (id === route.params.orderId && status === 'ready') playHaptic('success');
-  });
+  useReadyHaptic(query.data?.status);
 
   const order = query.data;
   const isClosed = order !== undefined && !isOrderOpen(order);

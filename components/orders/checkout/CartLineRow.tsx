@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, MenuImage, ScalePressable, Stepper, Tag } from '@/components/shared';
 import { useCartStore } from '@/hooks/catalog/useCartStore';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import { type CheckedLine, MAX_CART_UNITS, MAX_LINE_QUANTITY } from '@/lib/catalog/cartLines';
 
 interface CartLineRowProps {
@@ -22,16 +23,28 @@ export default function CartLineRow({ line, cartUnitCount }: CartLineRowProps) {
   const name = item ? getLocalizedText(item, 'name') : t('orders.cart.unknownItem');
   const description = getLocalizedText(line, 'description');
   const isEditable = Boolean(item?.options.length);
+  // Stacked, the amount and the stepper share a row under the name.
+  const isStacked = useIsCompactLayout();
+  const amount = problem ? (
+    <Tag label={t(`orders.cart.problem.${problem}`)} tone="danger" className="mt-1" />
+  ) : (
+    <AppText variant="bodyStrong">{formatWon(line.unitPrice * line.quantity)}</AppText>
+  );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+    <View className={isStacked ? '' : 'flex-row items-center gap-2'}>
       <ScalePressable
         accessibilityHint={t('orders.fix.changeOptions')}
         disabled={!item}
         onPress={() => navigation.navigate('ItemOptions', { menuItemId, lineId: id })}
-        className="min-w-44 flex-1 flex-row items-center gap-3"
+        className={`flex-row items-center gap-3 ${isStacked ? '' : 'flex-1'}`}
       >
-        <MenuImage imageUrl={line.thumbnailUrl} tint={item?.tint} size={56} isSoldOut={!!problem} />
+        <MenuImage
+          imageUrl={line.thumbnailUrl}
+          tint={item?.tint}
+          size={isStacked ? 48 : 56}
+          isSoldOut={!!problem}
+        />
         <View className="flex-1">
           <View className="flex-row items-center gap-0.5">
             <AppText variant="bodyStrong" className="shrink">
@@ -44,21 +57,22 @@ export default function CartLineRow({ line, cartUnitCount }: CartLineRowProps) {
               {description}
             </AppText>
           ) : null}
-          {problem ? (
-            <Tag label={t(`orders.cart.problem.${problem}`)} tone="danger" className="mt-1" />
-          ) : (
-            <AppText variant="bodyStrong">{formatWon(line.unitPrice * line.quantity)}</AppText>
-          )}
+          {!isStacked && amount}
         </View>
       </ScalePressable>
-      <Stepper
-        label={name}
-        value={line.quantity}
-        min={1}
-        max={Math.min(MAX_LINE_QUANTITY, line.quantity + MAX_CART_UNITS - cartUnitCount)}
-        onChange={(quantity) => replaceLine(id, { menuItemId, options, quantity })}
-        onRemove={() => removeLines([id])}
-      />
+      <View
+        className={isStacked ? 'flex-row flex-wrap items-center justify-between pl-[60px]' : ''}
+      >
+        {isStacked && amount}
+        <Stepper
+          label={name}
+          value={line.quantity}
+          min={1}
+          max={Math.min(MAX_LINE_QUANTITY, line.quantity + MAX_CART_UNITS - cartUnitCount)}
+          onChange={(quantity) => replaceLine(id, { menuItemId, options, quantity })}
+          onRemove={() => removeLines([id])}
+        />
+      </View>
     </View>
   );
 }

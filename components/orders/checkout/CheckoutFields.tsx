@@ -46,7 +46,7 @@ const CheckoutFields = withForm({
               label={t('orders.receipt.note')}
               placeholder={t('orders.checkout.notePlaceholder')}
               characterLimit={MAX_NOTE_LENGTH}
-              returnKeyType="done"
+              enterKeyHint="done"
             />
           )}
         </form.AppField>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { KeyValueRow, SurfaceCard } from '@/components/shared';
+import CallStoreRow from '@/components/catalog/CallStoreRow';
+import { AppText, RowGroup } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { OrderDetail } from '@/lib/api/orders';
 import { formatPhoneNumber } from '@/lib/format';
@@ -14,14 +16,23 @@ export default function OrderFacts({ order }: { order: OrderDetail }) {
     { name: 'address', value: order.deliveryAddress },
     { name: 'contact', value: order.contactPhone && formatPhoneNumber(order.contactPhone) },
     { name: 'storeAddress', value: order.store.address },
-    { name: 'storePhone', value: order.store.phone },
     { name: 'orderedAt', value: formatDateTime(order.createdAt) },
   ] as const;
   return (
-    <SurfaceCard className="py-3">
-      {facts.map(({ name, value }) =>
-        value ? <KeyValueRow key={name} label={t(`orders.receipt.${name}`)} value={value} /> : null,
-      )}
-    </SurfaceCard>
+    <RowGroup>
+      <View className="gap-3 py-3.5">
+        {facts.map(({ name, value }) =>
+          value ? (
+            <View key={name} accessible>
+              <AppText variant="bodySmall" color="textMuted">
+                {t(`orders.receipt.${name}`)}
+              </AppText>
+              <AppText>{value}</AppText>
+            </View>
+          ) : null,
+        )}
+      </View>
+      <CallStoreRow phone={order.store.phone} />
+    </RowGroup>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, FeaturePanel } from '@/components/shared';
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 import type { OrderDetail } from '@/lib/api/orders';
 import { getDisplayStatus, isOrderOpen } from '@/lib/orders/progress';
 
@@ -15,15 +16,17 @@ function getNumberVariant(order: OrderDetail) {
 
 export default function OrderHero({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
+  const headline = t(`orders.progress.headline.${getDisplayStatus(order)}`);
+  useAnnouncement(headline);
   const numberLabel =
     order.mode === 'pickup' && isOrderOpen(order) ? 'pickupNumber' : 'orderNumber';
   return (
     <FeaturePanel imageUrl={order.items[0]?.thumbnailUrl} className="min-h-[220px]">
       <View className="w-[60%] gap-1">
-        <AppText variant="heading2" color="white" role="heading" aria-live="polite">
-          {t(`orders.progress.headline.${getDisplayStatus(order)}`)}
+        <AppText variant="heading2" color="white" role="heading">
+          {headline}
         </AppText>
-        <AppText variant="bodySmall" color="white" className="max-w-[90%]">
+        <AppText variant="bodySmall" color="white" numberOfLines={2} className="max-w-[90%]">
           {order.storeName} · {t(`orders.mode.${order.mode}`)}
         </AppText>
       </View>

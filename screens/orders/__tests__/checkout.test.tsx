@@ -14,12 +14,17 @@ const DELIVERY_CART = {
 const SHORT_QUOTE = buildQuote({ shortfall: 2300, topupAmount: 3000 });
 
 describe('before payment', () => {
-  it('shows the store, its distance, the queue and what the order earns', async () => {
+  it('shows the distance and the queue of the store', async () => {
     await renderCheckout();
 
     expect(await screen.findByText('앞에 주문 2건 · 약 8분 뒤 준비')).toBeOnTheScreen();
     expect(screen.getByText(/^\d+m · 서울 성동구 아차산로 100$/)).toBeOnTheScreen();
-    expect(screen.getByText('이번 주문으로 무료 음료 쿠폰 1장을 받아요')).toBeOnTheScreen();
+  });
+
+  it('shows what the order earns', async () => {
+    await renderCheckout();
+
+    expect(await screen.findByText('이번 주문으로 무료 음료 쿠폰 1장을 받아요')).toBeOnTheScreen();
   });
 
   it('shows the empty cart after its last line is removed', async () => {

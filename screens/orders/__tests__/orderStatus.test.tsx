@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
 
 import type { OrderDetail } from '@/lib/api/orders';
 import { type FakeResponses, rejectWith } from '@/testing/fakeApi';
@@ -17,11 +18,16 @@ function renderOrder(overrides: Partial<OrderDetail> = {}, responses: FakeRespon
 }
 
 describe('order status', () => {
-  it('shows the pickup number and the position in the queue', async () => {
-    await renderOrder({ queue: { ordersAheadCount: 2, waitSeconds: 450 } });
+  it('shows the pickup number', async () => {
+    await renderOrder();
 
     expect(await screen.findByText('127')).toBeOnTheScreen();
-    expect(screen.getByText('3번째')).toBeOnTheScreen();
+  });
+
+  it('shows the position in the queue and the wait', async () => {
+    await renderOrder({ queue: { ordersAheadCount: 2, waitSeconds: 450 } });
+
+    expect(await screen.findByText('3번째')).toBeOnTheScreen();
     expect(screen.getByText('8분')).toBeOnTheScreen();
   });
 
@@ -52,6 +58,18 @@ describe('order status', () => {
     await advanceTime(31_000);
 
     expect(api.getRequests(GET_ORDER)).toHaveLength(requestCount + 2);
+  });
+
+  it('plays the success haptic when a poll finds the order ready', async () => {
+    const { api, device } = await renderOrder();
+    await device.setPushConnected(false);
+    await screen.findByText('주문을 보냈어요');
+    const notify = jest.spyOn(Haptics, 'notificationAsync').mockClear();
+
+    api.setResponses({ [GET_ORDER]: buildOrderDetail({ status: 'ready', readyAt: TIME }) });
+    await advanceTime(15_100);
+
+    expect(notify.mock.calls).toEqual([[Haptics.NotificationFeedbackType.Success]]);
   });
 
   it('does not poll a closed order', async () => {
@@ -108,10 +126,15 @@ describe('order status', () => {
     expect(await screen.findByText(/도착을 알렸어요/)).toBeOnTheScreen();
   });
 
-  it('shows why an order was rejected and where each share went', async () => {
+  it('shows why an order was rejected', async () => {
+    await renderOrder({ status: 'rejected', rejectionReason: '재료 소진', closedAt: TIME });
+
+    expect(await screen.findByText('재료 소진')).toBeOnTheScreen();
+  });
+
+  it('shows where each share of a refund went', async () => {
     await renderOrder({
       status: 'rejected',
-      rejectionReason: '재료 소진',
       closedAt: TIME,
       refundedAt: TIME,
       cardAmount: 4000,
@@ -120,8 +143,9 @@ describe('order status', () => {
       coupon: buildCoupon(),
     });
 
-    expect(await screen.findByText('재료 소진')).toBeOnTheScreen();
-    expect(screen.getByText(/4,000원을 카드 잔액.*내 신용카드 4821.*쿠폰도/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/4,000원을 카드 잔액.*내 신용카드 4821.*쿠폰도/),
+    ).toBeOnTheScreen();
   });
 
   it('says on the receipt why a split payment earned nothing', async () => {
