@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { IconButton, InlineNotice, TextField } from '@/components/shared';
 import { useDeviceServices } from '@/hooks/app/useDeviceServices';
@@ -15,11 +15,18 @@ interface BarcodeFieldProps {
   cameraFailure: PermissionFailure | undefined;
   /** Focuses the field, so that a keyboard-style scanner needs no tap first. */
   isAwaitingScan: boolean;
+  /** Leaves room for the sale once a card is scanned. A coupon can still be entered. */
+  isCompact: boolean;
   onScan: (barcode: string) => void;
 }
 
 /** For typing, and for a scanner that types the digits and then Enter. */
-export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: BarcodeFieldProps) {
+export default function BarcodeField({
+  cameraFailure,
+  isAwaitingScan,
+  isCompact,
+  onScan,
+}: BarcodeFieldProps) {
   const { t } = useTranslation();
   const { system } = useDeviceServices();
   const inputRef = useRef<TextInput>(null);
@@ -41,6 +48,12 @@ export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: 
     onScan(barcode);
   }
 
+  /** The on-screen keypad has no Enter key on iOS, and would stay over the sale. */
+  function submitTypedBarcode() {
+    if (!findBarcodeProblem(extractDigits(text))) Keyboard.dismiss();
+    submitBarcode(text);
+  }
+
   function handleChangeText(newText: string) {
     setText(newText);
     setError(undefined);
@@ -48,7 +61,7 @@ export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: 
 
   return (
     <>
-      {cameraFailure && (
+      {cameraFailure && !isCompact && (
         <InlineNotice
           icon="camera-off"
           message={t(`counter.scanner.${cameraFailure}`)}
@@ -58,7 +71,9 @@ export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: 
       <TextField
         ref={inputRef}
         label={t('counter.scanner.label')}
-        hint={t('counter.scanner.hint')}
+        isLabelHidden={isCompact}
+        placeholder={isCompact ? t('counter.scanner.label') : undefined}
+        hint={isCompact ? undefined : t('counter.scanner.hint')}
         icon="barcode"
         inputMode="numeric"
         autoComplete="off"
@@ -74,7 +89,7 @@ export default function BarcodeField({ cameraFailure, isAwaitingScan, onScan }: 
             variant="soft"
             size={34}
             label={t('counter.scanner.submit')}
-            onPress={() => submitBarcode(text)}
+            onPress={submitTypedBarcode}
           />
         }
       />

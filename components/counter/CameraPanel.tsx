@@ -7,6 +7,7 @@ import { AppText } from '@/components/shared';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useDeviceServices } from '@/hooks/app/useDeviceServices';
 import type { ScannerMode } from '@/hooks/counter/useScannerMode';
+import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 import { createRepeatFilter, findBarcodeProblem } from '@/lib/counter/barcodes';
 
 const CORNER_CLASS_NAMES = [
@@ -36,6 +37,7 @@ export default function CameraPanel({
   const { scanner } = useDeviceServices();
   const isFocused = useIsFocused();
   const [isNewBarcode] = useState(createRepeatFilter);
+  useAnnouncement(isScanning ? t('counter.scanner.checking') : undefined);
 
   // The filter also sees a barcode during a pause, so one that stays in view is not read again.
   function handleScan(barcode: string) {
@@ -61,7 +63,7 @@ export default function CameraPanel({
             <AppText
               variant="caption"
               color="white"
-              aria-live="polite"
+
               maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
               className="text-center"
             >

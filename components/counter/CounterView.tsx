@@ -1,70 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  IconButton,
-  NetworkStatusBanner,
-  Screen,
-  SegmentedControl,
-  TextButton,
-} from '@/components/shared';
-import ConsoleHeader from '@/components/staff/ConsoleHeader';
+import { NetworkStatusBanner, Screen, SegmentedControl, TextButton } from '@/components/shared';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useCounter } from '@/hooks/counter/useCounter';
-import { type ScannerMode, useScannerMode } from '@/hooks/counter/useScannerMode';
+import { useSaleQuote } from '@/hooks/counter/useSaleQuote';
+import { useScannerMode } from '@/hooks/counter/useScannerMode';
+import { useTopupEntry } from '@/hooks/counter/useTopupEntry';
 import { useIsScreenVisible } from '@/hooks/shared/useOverlayQueue';
 import { type CartLine, isWithinLimits, mergeLines } from '@/lib/catalog/cartLines';
-import { createPaymentRequest } from '@/lib/counter/saleDraft';
 import { showToast } from '@/stores/toastStore';
 
 import BarcodeField from './BarcodeField';
 import CameraPanel from './CameraPanel';
+import CounterHeader from './CounterHeader';
 import CounterRefusalSheet from './CounterRefusalSheet';
 import CounterResultSheet from './CounterResultSheet';
 import MenuPickerSheet from './MenuPickerSheet';
-import PaymentPanel from './PaymentPanel';
+import PaymentActions from './PaymentActions';
 import SaleEntry from './SaleEntry';
+import SaleTotal from './SaleTotal';
 import ScannedRows from './ScannedRows';
+import TopupButton from './TopupButton';
 import TopupPanel from './TopupPanel';
-
-function CounterHeader({ scannerMode }: { scannerMode: ScannerMode }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { isKeyboardMode, chooseCamera, chooseKeyboard } = scannerMode;
-  return (
-    <ConsoleHeader
-      title={t('counter.title')}
-      actions={
-        <>
-          <Button
-            variant="outline"
-            size="pill"
-            icon={isKeyboardMode ? 'camera' : 'edit-3'}
-            label={t(`counter.scanner.${isKeyboardMode ? 'useCamera' : 'useKeyboard'}`)}
-            onPress={isKeyboardMode ? chooseCamera : chooseKeyboard}
-          />
-          <IconButton
-            icon="file-text"
-            label={t('counter.history.title')}
-            onPress={() => navigation.navigate('StoreReceipts')}
-          />
-        </>
-      }
-    />
-  );
-}
 
 export default function CounterView() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const scannerMode = useScannerMode();
   const counter = useCounter();
+  const saleQuote = useSaleQuote(counter);
+  const topupEntry = useTopupEntry(counter);
   const { draft, updateDraft, isScanning } = counter;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isScannerPaused = !useIsScreenVisible() || isScanning || counter.isSubmitting;
-  const topupLabel = t(`counter.mode.${draft.scannedCard?.isUnsoldCard ? 'cardSale' : 'topup'}`);
+  const hasCard = draft.scannedCard !== null;
+  const isTopup = draft.mode === 'topup';
 
   function addLine(line: CartLine) {
     const lines = mergeLines([...draft.lines, line]);
@@ -72,19 +43,25 @@ export default function CounterView() {
     else showToast(t('catalog.cart.limit'), 'error');
   }
 
+  const footer = isTopup ? (
+    <TopupButton entry={topupEntry} isLoading={counter.isSubmitting} />
+  ) : (
+    <PaymentActions counter={counter} saleQuote={saleQuote} />
+  );
   return (
-    <Screen header={<CounterHeader scannerMode={scannerMode} />} className="gap-3">
+    <Screen header={<CounterHeader scannerMode={scannerMode} />} footer={footer} className="gap-3">
       {!isOnline && <NetworkStatusBanner message={t('counter.offline')} />}
       {scannerMode.isKeyboardMode ? (
         <BarcodeField
           cameraFailure={scannerMode.failure}
-          isAwaitingScan={!isScannerPaused && !draft.scannedCard}
+          isAwaitingScan={!isScannerPaused && !hasCard}
+          isCompact={hasCard}
           onScan={counter.scanBarcode}
         />
       ) : (
         <CameraPanel
           scannerMode={scannerMode}
-          isCompact={draft.scannedCard !== null}
+          isCompact={hasCard}
           isPaused={isScannerPaused}
           isScanning={isScanning}
           onScan={counter.scanBarcode}
@@ -95,20 +72,20 @@ export default function CounterView() {
         accessibilityLabel={t('counter.mode.label')}
         options={[
           { value: 'payment', label: t('counter.mode.payment') },
-          { value: 'topup', label: topupLabel },
+          { value: 'topup', label: t(`counter.mode.${topupEntry.kind}`) },
         ]}
         value={draft.mode}
         onChange={(mode) => updateDraft({ mode })}
       />
-      {draft.mode === 'topup' ? (
-        <TopupPanel counter={counter} />
+      {isTopup ? (
+        <TopupPanel entry={topupEntry} />
       ) : (
         <>
           <SaleEntry counter={counter} onAddItem={() => setIsPickerOpen(true)} />
-          <PaymentPanel counter={counter} />
+          <SaleTotal saleQuote={saleQuote} />
         </>
       )}
-      {createPaymentRequest(draft) && (
+      {saleQuote.request && (
         <TextButton
           icon="rotate-ccw"
           color="textMuted"

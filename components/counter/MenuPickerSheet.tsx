@@ -17,8 +17,8 @@ import { useMenu } from '@/hooks/catalog/useMenu';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useConsoleStore } from '@/hooks/staff/useConsoleStore';
 import type { CartLine } from '@/lib/catalog/cartLines';
+import { groupByCategory, searchMenu } from '@/lib/catalog/menuSections';
 import { resolveOptions } from '@/lib/catalog/options';
-import { createTextMatcher } from '@/lib/catalog/search';
 import type { MenuItem, OptionSelection } from '@/lib/catalog/types';
 
 const ALL_CATEGORIES = '';
@@ -30,16 +30,18 @@ function MenuList({ onSelect }: { onSelect: (item: MenuItem) => void }) {
   const soldOutItemIds = useConsoleStore().data?.soldOutItemIds ?? [];
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState(ALL_CATEGORIES);
-  const categoryLabels = new Map([
-    [ALL_CATEGORIES, t('counter.picker.all')],
-    ...(menu ?? []).map((item) => [item.category, getLocalizedText(item, 'category')] as const),
-  ]);
-  const isMatch = createTextMatcher(searchText);
-  const items = menu?.filter((item) =>
-    searchText
-      ? isMatch(item.name, item.nameEn)
-      : category === ALL_CATEGORIES || item.category === category,
-  );
+  const categoryOptions = [
+    { value: ALL_CATEGORIES, label: t('counter.picker.all') },
+    ...groupByCategory(menu ?? []).map((group) => ({
+      value: group.name,
+      label: getLocalizedText(group, 'name'),
+    })),
+  ];
+  const items =
+    menu &&
+    (searchText
+      ? searchMenu(menu, searchText)
+      : menu.filter((item) => category === ALL_CATEGORIES || item.category === category));
 
   function renderItem(item: MenuItem) {
     const isSoldOut = soldOutItemIds.includes(item.id);
@@ -63,14 +65,17 @@ function MenuList({ onSelect }: { onSelect: (item: MenuItem) => void }) {
         placeholder={t('counter.picker.search')}
         isOnSurface
       />
-      {!searchText && (
+      {menu && !searchText && (
         <FilterPillBar
-          options={[...categoryLabels].map(([value, label]) => ({ value, label }))}
+          accessibilityLabel={t('catalog.menu.categories')}
+          options={categoryOptions}
           value={category}
           onChange={setCategory}
         />
       )}
       <PagedList
+        // Another category or search starts at its top.
+        key={searchText || category}
         layout="plain"
         query={{ data: items, error, refetch }}
         renderItem={renderItem}

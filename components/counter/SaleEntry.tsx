@@ -12,7 +12,7 @@ import {
 import { useMenu } from '@/hooks/catalog/useMenu';
 import type { Counter } from '@/hooks/counter/useCounter';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import {
   type CartLine,
   checkLine,
@@ -34,7 +34,7 @@ interface SaleLineRowProps {
 function SaleLineRow({ line, maxQuantity, onChangeQuantity }: SaleLineRowProps) {
   const { t } = useTranslation();
   const { formatWon, getLocalizedText } = useFormatters();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsCompactLayout();
   const checkedLine = checkLine(line, useMenu().data ?? [], []);
   const { item, thumbnailUrl, unitPrice } = checkedLine;
   const name = item ? getLocalizedText(item, 'name') : t('common.soldOut');
@@ -42,7 +42,7 @@ function SaleLineRow({ line, maxQuantity, onChangeQuantity }: SaleLineRowProps) 
   return (
     <ListRow
       leading={
-        item && !isNarrowScreen && <MenuImage imageUrl={thumbnailUrl} tint={item.tint} size={44} />
+        item && !isCompact && <MenuImage imageUrl={thumbnailUrl} tint={item.tint} size={44} />
       }
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}

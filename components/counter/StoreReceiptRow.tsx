@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AmountText, ListRow, Tag } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import type { Receipt } from '@/lib/api/counter';
 import { formatLastFour } from '@/lib/format';
 
@@ -21,12 +21,12 @@ interface StoreReceiptRowProps {
 export default function StoreReceiptRow({ receipt, onPress }: StoreReceiptRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsCompactLayout();
   const { kind, card, reversedAt } = receipt;
   const source = card ? formatLastFour(card.last4) : t('counter.history.couponOnly');
   return (
     <ListRow
-      {...(!isNarrowScreen && ICON_PROPS[kind])}
+      {...(!isCompact && ICON_PROPS[kind])}
       title={`${t(`counter.receipt.kind.${kind}`)} ${source}`}
       subtitle={formatDateTime(receipt.createdAt)}
       onPress={onPress}

@@ -81,14 +81,19 @@ describe('scanning', () => {
   test.each([
     ['denied', /카메라 권한이 꺼져 있어요/],
     ['unavailable', /카메라를 쓸 수 없어요/],
-  ] as const)('takes a typed barcode when the camera is %s', async (status, expectedNotice) => {
+  ] as const)('says that the camera is %s', async (status, expectedNotice) => {
+    await renderCounter({ services: { scanner: { requestPermission: async () => status } } });
+
+    expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
+  });
+
+  test('takes a typed barcode without the camera permission', async () => {
     const { api } = await renderCounter({
-      services: { scanner: { requestPermission: async () => status } },
+      services: { scanner: { requestPermission: async () => 'denied' } },
     });
 
     await typeBarcode('8820 1047 5562 3017-４８２９１５');
 
-    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
     expect(api.getRequests('POST /staff/scans')[0]?.body).toEqual({ barcode: APP_BARCODE });
   });
 
@@ -279,6 +284,17 @@ describe('top-up', () => {
     await pressControl('30,000원 카드 판매하기');
 
     expect(api.getRequests('POST /staff/topups')[0]?.body.amount).toBe(30_000);
+  });
+
+  test('refuses an amount that is not a multiple of 1,000 won', async () => {
+    await renderCounter();
+    await scanBarcode();
+    await pressControl('충전', 'tab');
+    fireEvent.changeText(screen.getByDisplayValue('10,000'), '10500');
+
+    await pressControl('10,500원 충전하기');
+
+    expect(screen.getByText(/1,000원 단위/)).toBeOnTheScreen();
   });
 
   test('offers the largest amount that the limit allows', async () => {
