@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,11 +15,12 @@ import {
 } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useOrderStatusChange } from '@/hooks/staff/useBoardOrders';
+import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { BoardOrder } from '@/lib/api/staff';
 import { countCharacters } from '@/lib/format';
 
 const REASON_CHOICES = ['outOfStock', 'tooBusy', 'closing', 'other'] as const;
-const MAX_REASON_LENGTH = 100;
+const MAX_REASON_LENGTH = REQUEST_LIMITS.OrderStatusRequest.reason.max;
 
 type ReasonChoice = (typeof REASON_CHOICES)[number];
 
@@ -51,10 +53,11 @@ function ReasonOptions() {
   );
 }
 
-function RejectionForm({ order, onClose }: { order: BoardOrder; onClose: () => void }) {
+export default function RejectOrderSheet({ order, onClose }: RejectOrderSheetProps) {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
-  const { changeStatus, isPending } = useOrderStatusChange(order.id);
+  const orderId = order?.id ?? '';
+  const { changeStatus, isPending } = useOrderStatusChange(orderId);
   const form = useAppForm({
     defaultValues: DEFAULT_VALUES,
     onSubmit({ value: { choice, text } }) {
@@ -65,6 +68,10 @@ function RejectionForm({ order, onClose }: { order: BoardOrder; onClose: () => v
   });
   const isTyped = useStore(form.store, (state) => state.values.choice === 'other');
 
+  useEffect(() => {
+    if (orderId) form.reset();
+  }, [form, orderId]);
+
   function validateText({ value }: { value: string }) {
     const length = countCharacters(value.trim());
     return length === 0 || length > MAX_REASON_LENGTH
@@ -72,54 +79,51 @@ function RejectionForm({ order, onClose }: { order: BoardOrder; onClose: () => v
       : undefined;
   }
 
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button label={t('common.close')} variant="neutral" onPress={onClose} />
+      <form.SubmitButton
+        label={t('staff.reject.confirm')}
+        variant="danger"
+        isLoading={isPending}
+        className="flex-1"
+      />
+    </View>
+  );
   return (
     <form.AppForm>
-      <form.AppField
-        name="choice"
-        validators={{
-          onSubmit: ({ value }) => (value ? undefined : t('staff.reject.choiceRequired')),
-        }}
+      <BottomSheet
+        isOpen={order !== undefined}
+        onClose={onClose}
+        title={t('staff.reject.title', { pickupNo: order?.pickupNo })}
+        subtitle={t('staff.reject.subtitle')}
+        footer={footer}
       >
-        {() => <ReasonOptions />}
-      </form.AppField>
-      {isTyped && (
-        <form.AppField name="text" validators={{ onSubmit: validateText }}>
-          {(field) => (
-            <field.TextField
-              label={t('staff.reject.reason')}
-              characterLimit={MAX_REASON_LENGTH}
-              autoFocus
-            />
-          )}
+        <form.AppField
+          name="choice"
+          validators={{
+            onSubmit: ({ value }) => (value ? undefined : t('staff.reject.choiceRequired')),
+          }}
+        >
+          {() => <ReasonOptions />}
         </form.AppField>
-      )}
-      <InlineNotice
-        icon="corner-up-left"
-        message={t('staff.reject.refund', { amount: formatWon(order.total) })}
-      />
-      <View className="flex-row gap-2">
-        <Button label={t('common.cancel')} variant="neutral" onPress={onClose} />
-        <form.SubmitButton
-          label={t('staff.reject.confirm')}
-          variant="danger"
-          isLoading={isPending}
-          className="flex-1"
+        {isTyped && (
+          <form.AppField name="text" validators={{ onSubmit: validateText }}>
+            {(field) => (
+              <field.TextField
+                label={t('staff.reject.reason')}
+                characterLimit={MAX_REASON_LENGTH}
+                enterKeyHint="done"
+                autoFocus
+              />
+            )}
+          </form.AppField>
+        )}
+        <InlineNotice
+          icon="corner-up-left"
+          message={t('staff.reject.refund', { amount: formatWon(order?.total ?? 0) })}
         />
-      </View>
+      </BottomSheet>
     </form.AppForm>
-  );
-}
-
-export default function RejectOrderSheet({ order, onClose }: RejectOrderSheetProps) {
-  const { t } = useTranslation();
-  return (
-    <BottomSheet
-      isOpen={order !== undefined}
-      onClose={onClose}
-      title={t('staff.reject.title', { pickupNo: order?.pickupNo })}
-      subtitle={t('staff.reject.subtitle')}
-    >
-      {order && <RejectionForm key={order.id} order={order} onClose={onClose} />}
-    </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuImage, SwitchRow, Tag } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import { useSoldOutChange } from '@/hooks/staff/useConsoleStore';
 import type { Schema } from '@/lib/api/types';
 import { showToast } from '@/stores/toastStore';
@@ -15,7 +15,7 @@ interface SoldOutRowProps {
 export default function SoldOutRow({ item, isSoldOut: isSavedAsSoldOut }: SoldOutRowProps) {
   const { t } = useTranslation();
   const name = useFormatters().getLocalizedText(item, 'name');
-  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsCompactLayout();
   const change = useSoldOutChange(item.id);
   // The switch moves at once, and moves back if the request fails.
   const isSoldOut = change.isPending ? change.variables : isSavedAsSoldOut;
@@ -32,7 +32,7 @@ export default function SoldOutRow({ item, isSoldOut: isSavedAsSoldOut }: SoldOu
       leading={<MenuImage imageUrl={item.thumbnailUrl} tint={item.tint} isSoldOut={isSoldOut} />}
       title={name}
       accessibilityLabel={t('staff.soldOut.switch', { name })}
-      value={isSoldOut || isNarrowScreen ? undefined : t('staff.soldOut.available')}
+      value={isSoldOut || isCompact ? undefined : t('staff.soldOut.available')}
       trailing={isSoldOut && <Tag label={t('common.soldOut')} tone="inverse" />}
       isOn={!isSoldOut}
       onChange={changeAvailability}

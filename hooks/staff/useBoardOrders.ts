@@ -52,7 +52,7 @@ function replaceOrder(orders: BoardOrder[], changedOrder: BoardOrder): BoardOrde
     .filter((order) => order.closedAt === null);
 }
 
-/** The pending state is read from the cache by order, because the board recycles its cards. */
+/** `isPending` covers every change of the order, whether its card or the reject sheet sent it. */
 export function useOrderStatusChange(orderId: string) {
   const { t } = useTranslation();
   const api = useApi();

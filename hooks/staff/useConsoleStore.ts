@@ -27,13 +27,11 @@ export function useConsoleStore() {
 
 function useStoreMutation<Variables>(
   sendChange: (storeId: string | undefined, variables: Variables) => Promise<Schema<'StoreState'>>,
-  mutationKey?: string[],
 ) {
   const storeId = useStaffStoreId();
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
   return useMutation({
-    mutationKey,
     // Each response is the whole state, so the changes are sent one at a time, in order.
     scope: { id: 'consoleStore' },
     mutationFn: (variables: Variables) => sendChange(storeId, variables),
@@ -42,12 +40,10 @@ function useStoreMutation<Variables>(
   });
 }
 
-/** The key detaches a recycled row from the mutation of the item that it drew before. */
 export function useSoldOutChange(menuItemId: string) {
   const api = useApi();
-  return useStoreMutation(
-    (storeId, isSoldOut: boolean) => api.staff.setSoldOut(storeId, menuItemId, isSoldOut),
-    ['soldOut', menuItemId],
+  return useStoreMutation((storeId, isSoldOut: boolean) =>
+    api.staff.setSoldOut(storeId, menuItemId, isSoldOut),
   );
 }
 

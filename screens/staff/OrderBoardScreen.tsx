@@ -70,7 +70,12 @@ export default function OrderBoardScreen({
     <ScreenFrame header={<BoardHeader />}>
       <View className="gap-3 px-5 pb-1.5 pt-2">
         <BoardConnectionNotice />
-        <FilterPillBar options={filterOptions} value={filter} onChange={setFilter} />
+        <FilterPillBar
+          accessibilityLabel={t('staff.history.status')}
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+        />
       </View>
       <View className="flex-1" style={{ pointerEvents: isCoolingDown ? 'none' : 'auto' }}>
         <PagedList

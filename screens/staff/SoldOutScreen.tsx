@@ -14,7 +14,7 @@ import StoreSettingsCard from '@/components/staff/StoreSettingsCard';
 import { useMenu } from '@/hooks/catalog/useMenu';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useConsoleStore } from '@/hooks/staff/useConsoleStore';
-import { createTextMatcher } from '@/lib/catalog/search';
+import { groupByCategory, searchMenu } from '@/lib/catalog/menuSections';
 import type { MenuItem } from '@/lib/catalog/types';
 
 type MenuFilter = 'all' | 'soldOut' | `category:${string}`;
@@ -25,15 +25,12 @@ function useFilterOptions(
 ): { value: MenuFilter; label: string }[] {
   const { t } = useTranslation();
   const { getLocalizedText } = useFormatters();
-  const categoryLabels = new Map(
-    items.map((item) => [item.category, getLocalizedText(item, 'category')]),
-  );
   return [
     { value: 'all', label: t('staff.board.filter.all') },
     { value: 'soldOut', label: `${t('common.soldOut')} ${soldOutCount}` },
-    ...Array.from(categoryLabels, ([category, label]) => ({
-      value: `category:${category}` as const,
-      label,
+    ...groupByCategory(items).map((category) => ({
+      value: `category:${category.name}` as const,
+      label: getLocalizedText(category, 'name'),
     })),
   ];
 }
@@ -49,39 +46,44 @@ export default function SoldOutScreen() {
   const soldOutIds = new Set(storeQuery.data?.soldOutItemIds);
   const soldOutItems = items.filter(({ id }) => soldOutIds.has(id));
   const filterOptions = useFilterOptions(items, soldOutItems.length);
-  const matchesSearch = createTextMatcher(searchText);
   const filteredItems =
     filter === 'soldOut'
       ? soldOutItems
       : items.filter(({ category }) => filter === 'all' || filter === `category:${category}`);
 
   const query = {
-    data:
-      menuQuery.data &&
-      storeQuery.data &&
-      filteredItems.filter(({ name, nameEn }) => matchesSearch(name, nameEn)),
+    data: menuQuery.data && storeQuery.data && searchMenu(filteredItems, searchText),
     error: menuQuery.error ?? storeQuery.error,
     refetch: () => Promise.all([menuQuery.refetch(), storeQuery.refetch()]),
   };
   const emptyKey = filter === 'soldOut' && searchText === '' ? 'noneSoldOut' : 'noMatch';
 
+  const header = (
+    <>
+      {/* A search hides the settings, so that its results are above the keyboard. */}
+      {storeQuery.data && searchText === '' && <StoreSettingsCard state={storeQuery.data} />}
+      {query.data && (
+        <>
+          <SearchBox
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('staff.soldOut.search')}
+          />
+          <FilterPillBar
+            accessibilityLabel={t('catalog.menu.categories')}
+            options={filterOptions}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
+    </>
+  );
   return (
     <ScreenFrame header={<ConsoleHeader title={t('staff.soldOut.title')} />}>
       <PagedList
         query={query}
-        header={
-          storeQuery.data && (
-            <>
-              <StoreSettingsCard state={storeQuery.data} />
-              <SearchBox
-                value={searchText}
-                onChangeText={setSearchText}
-                placeholder={t('staff.soldOut.search')}
-              />
-              <FilterPillBar options={filterOptions} value={filter} onChange={setFilter} />
-            </>
-          )
-        }
+        header={header}
         renderItem={(item) => <SoldOutRow item={item} isSoldOut={soldOutIds.has(item.id)} />}
         empty={
           <EmptyStateView

@@ -94,6 +94,17 @@ describe('the order board', () => {
     ]);
   });
 
+  test('does not keep the reason of an abandoned rejection', async () => {
+    await renderBoard([buildBoardOrder(1)]);
+    await pressControl('거절');
+    await pressControl('재료가 떨어졌어요', 'radio');
+    await pressControl('닫기');
+
+    await pressControl('거절');
+
+    expect(screen.getByRole('radio', { name: '재료가 떨어졌어요' })).not.toBeChecked();
+  });
+
   test('alerts to a new order on another tab', async () => {
     const { api, device } = await renderBoard([]);
     fireEvent.press(screen.getByRole('tab', { name: '품절' }));
