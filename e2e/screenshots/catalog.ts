@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
@@ -5,8 +7,12 @@ import type { StackRoute } from '@/testing/routes';
 
 import { createMember } from '../support/accounts';
 import { changeSettings, openApp, type OpenAppOptions } from '../support/app';
+import { waitForText } from '../support/captures';
 import { findMenuItemId, findStoreId, STAFF_STORE_NAME } from '../support/catalog';
+import { LONG_ADDRESS } from '../support/longText';
 import { captureScreens } from '../support/screenshots';
+import { captureLongText, captureServerError } from '../support/stateCaptures';
+import { stubResponse } from '../support/stubs';
 
 const ORDER_TAB: StackRoute = { name: 'MemberTabs', params: { screen: 'Order' } };
 const LOCATION_DENIED = { settings: { location: 'denied' } } as const;
@@ -21,10 +27,10 @@ async function openMode(page: Page, label: string, options?: OpenAppOptions) {
   await page.getByRole('radio', { name: label, exact: true }).click();
 }
 
-async function openMenu(page: Page, t: TFunction, storeName = STAFF_STORE_NAME) {
+async function openMenu(page: Page, storeName = STAFF_STORE_NAME) {
   await openRoute(page);
   await page.getByRole('radio', { name: storeName }).click();
-  await page.getByRole('button', { name: t('catalog.setup.confirm', { name: storeName }) }).click();
+  await page.getByRole('button', { name: storeName }).click();
 }
 
 async function openItem(page: Page, name: string) {
@@ -43,11 +49,13 @@ async function openDelivery(page: Page, t: TFunction, address: string, lat: numb
   const account = await createMember();
   await account.request('POST /saved-addresses', { body: { address, lat, lng } });
   await openMode(page, t('orders.mode.delivery'), { account });
-  await page.getByText(address).waitFor();
+  await page.getByText(address).first().waitFor();
 }
 
-const waitForText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
+async function openStoreView(page: Page, view: 'list' | 'map') {
+  await openRoute(page, { name: 'Stores', params: { view } });
+  await waitForText(page, STAFF_STORE_NAME);
+}
 
 captureScreens('catalog', [
   {
@@ -59,8 +67,8 @@ captureScreens('catalog', [
   },
   {
     name: 'menu',
-    async show(page, t) {
-      await openMenu(page, t);
+    async show(page) {
+      await openMenu(page);
       await page
         .getByRole('button', { name: /(바로 추가|Quick add)/ })
         .first()
@@ -93,17 +101,11 @@ captureScreens('catalog', [
   },
   {
     name: 'stores-list',
-    async show(page, t) {
-      await openRoute(page, { name: 'Stores' });
-      await waitForText(page, t('catalog.finder.byDistance'));
-    },
+    show: (page) => openStoreView(page, 'list'),
   },
   {
     name: 'stores-map',
-    async show(page, t) {
-      await openRoute(page, { name: 'Stores', params: { view: 'map' } });
-      await waitForText(page, t('catalog.store.orderHere'));
-    },
+    show: (page) => openStoreView(page, 'map'),
   },
   {
     name: 'store-detail',
@@ -180,16 +182,16 @@ captureScreens('catalog', [
   {
     name: 'menu-loading',
     isState: true,
-    async show(page, t) {
+    async show(page) {
       await page.route('**/menu?*', () => {});
-      await openMenu(page, t);
+      await openMenu(page);
     },
   },
   {
     name: 'menu-sold-out-in-cart',
     isState: true,
     async show(page, t) {
-      await openMenu(page, t, '성수 연무장점');
+      await openMenu(page, '성수 연무장점');
       await page.getByRole('radio', { name: '베이커리' }).click();
       await page.getByRole('button', { name: '버터 프레첼 바로 추가' }).click();
       await page.getByRole('button', { name: t('catalog.store.change') }).click();
@@ -202,7 +204,7 @@ captureScreens('catalog', [
     name: 'menu-no-match',
     isState: true,
     async show(page, t) {
-      await openMenu(page, t);
+      await openMenu(page);
       await page.getByRole('button', { name: t('catalog.menu.search') }).click();
       await page.getByRole('searchbox').fill('팥빙수');
     },
@@ -234,4 +236,77 @@ captureScreens('catalog', [
       await waitForText(page, t('catalog.hours.title'));
     },
   },
+
+  {
+    name: 'order-plate-invalid',
+    isState: true,
+    async show(page, t) {
+      await openMode(page, t('orders.mode.drive'));
+      await page.getByRole('textbox').fill('3018');
+      await page.getByRole('button', { name: STAFF_STORE_NAME }).click();
+      await waitForText(page, t('catalog.plate.invalid'));
+    },
+  },
+  {
+    name: 'delivery-address-incomplete',
+    async show(page, t) {
+      await openRoute(page, { name: 'DeliveryAddress' }, LOCATION_DENIED);
+      await page.getByRole('textbox').fill(LONG_ADDRESS);
+      await page.getByRole('button', { name: t('catalog.address.submit') }).click();
+      await waitForText(page, t('catalog.address.pinRequired'));
+    },
+  },
+  {
+    name: 'stores-no-match',
+    isState: true,
+    async show(page, t) {
+      await openStoreView(page, 'list');
+      await page.getByRole('searchbox').fill('울릉도');
+      await waitForText(page, t('catalog.finder.noMatch'));
+    },
+  },
+  {
+    name: 'stores-offline',
+    isState: true,
+    async show(page, t) {
+      await openRoute(page, { name: 'Stores' }, { settings: { connection: 'offline' } });
+      await waitForText(page, t('common.offline.title'));
+    },
+  },
+  {
+    name: 'menu-empty',
+    isState: true,
+    async show(page, t) {
+      await stubResponse(page, /\/menu\?/, { items: [] });
+      await openMenu(page);
+      await waitForText(page, t('catalog.menu.empty'));
+    },
+  },
+  {
+    name: 'item-discontinued',
+    isState: true,
+    async show(page, t) {
+      await openRoute(page, { name: 'ItemOptions', params: { menuItemId: randomUUID() } });
+      await waitForText(page, t('catalog.item.discontinued'));
+    },
+  },
+  captureServerError('order', /^\/stores/, (page) => openRoute(page)),
+  captureServerError('menu', /^\/menu/, (page) => openMenu(page)),
+  captureServerError('item-options', /^\/menu/, (page) => openItem(page, '카페 라떼')),
+  captureServerError('store-detail', /^\/stores/, (page) => openStore(page, '뚝섬 DT점')),
+  captureLongText('order', (page, t) => openDelivery(page, t, LONG_ADDRESS, 37.5425, 127.0566)),
+  captureLongText('menu', async (page) => {
+    await openMenu(page);
+    await waitForText(page, 'BEST');
+  }),
+  captureLongText('item-options', async (page, t) => {
+    await openItem(page, '카페 라떼');
+    await waitForText(page, t('catalog.item.earns'));
+  }),
+  captureLongText('store-detail', async (page, t) => {
+    await openStore(page, '뚝섬 DT점');
+    await waitForText(page, t('catalog.hours.title'));
+  }),
+  captureLongText('stores-list', (page) => openStoreView(page, 'list')),
+  captureLongText('stores-map', (page) => openStoreView(page, 'map')),
 ]);

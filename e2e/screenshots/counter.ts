@@ -7,6 +7,8 @@ import { buyCard, createMember, postDevRoute, signInAs } from '../support/accoun
 import { changeSettings } from '../support/app';
 import { enterSaleAmount, openCounter, requestBarcode, typeBarcode } from '../support/counter';
 import { captureScreens } from '../support/screenshots';
+import { captureLongText, captureServerError } from '../support/stateCaptures';
+import { stubResponse } from '../support/stubs';
 
 async function createBarcode(balance = 32_000): Promise<string> {
   const member = await createMember({ nickname: '모카홀릭' });
@@ -23,7 +25,7 @@ async function openMenuPicker(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
   await page
     .getByRole('dialog')
-    .getByText(/^(아메리카노|Americano)$/)
+    .getByText(/^(아메리카노|Americano)/)
     .waitFor();
 }
 
@@ -45,7 +47,17 @@ async function enterSale(page: Page, t: TFunction) {
   await page.getByRole('button', { name: /7,500/ }).waitFor();
 }
 
-async function openReceipts(page: Page, t: TFunction) {
+async function showReceipt(page: Page, t: TFunction) {
+  await enterSale(page, t);
+  await page.getByRole('button', { name: /7,500/ }).click();
+  await page.getByText(t('counter.result.payment')).waitFor();
+}
+
+function openReceiptsScreen(page: Page) {
+  return openCounter(page, { routes: [{ name: 'StoreReceipts' }] });
+}
+
+async function openReceipts(page: Page) {
   const staff = await signInAs('staff');
   const barcode = await createBarcode();
   const body = { barcode, amount: 10_000 };
@@ -54,12 +66,18 @@ async function openReceipts(page: Page, t: TFunction) {
     body: { barcode, amount: 8_700, rewardUnitCount: 2 },
     idempotencyKey: randomUUID(),
   });
-  await openCounter(page);
-  await page.getByRole('button', { name: t('counter.history.title') }).click();
+  await openReceiptsScreen(page);
   await page.getByRole('button', { name: /8,700/ }).first().waitFor();
 }
 
 captureScreens('counter', [
+  {
+    name: 'awaiting-scan',
+    async show(page, t) {
+      await openCounter(page);
+      await page.getByText(t('counter.scanner.prompt')).waitFor();
+    },
+  },
   { name: 'sale', show: enterSale },
   {
     name: 'menu-picker',
@@ -68,21 +86,13 @@ captureScreens('counter', [
       await openMenuPicker(page, t);
     },
   },
-  {
-    name: 'receipt',
-    async show(page, t) {
-      await enterSale(page, t);
-      await page.getByRole('button', { name: /7,500/ }).click();
-      await page.getByText(t('counter.result.payment')).waitFor();
-    },
-  },
+  { name: 'receipt', show: showReceipt },
   {
     name: 'shortfall',
-    isState: true,
     async show(page, t) {
       await scanWithCamera(page, t, await createBarcode(10_000));
-      await enterSaleAmount(page, 12_500);
-      await page.getByText(t('counter.sale.takeAtTill')).scrollIntoViewIfNeeded();
+      await enterSaleAmount(page, 12_500, t);
+      await page.getByText(t('counter.sale.takeAtTill')).waitFor();
     },
   },
   {
@@ -119,10 +129,56 @@ captureScreens('counter', [
     name: 'refund',
     isState: true,
     async show(page, t) {
-      await openReceipts(page, t);
+      await openReceipts(page);
       await page.getByRole('button', { name: /8,700/ }).first().click();
       await page.getByRole('button', { name: t('counter.reversal.payment.action') }).click();
       await page.getByText(t('counter.reversal.payment.title')).waitFor();
     },
   },
+
+  {
+    name: 'menu-picker-no-match',
+    isState: true,
+    async show(page, t) {
+      await openCounter(page);
+      await openMenuPicker(page, t);
+      await page.getByRole('searchbox').fill('팥빙수');
+      await page.getByText(t('counter.picker.empty')).waitFor();
+    },
+  },
+  {
+    name: 'topup-invalid',
+    isState: true,
+    async show(page, t) {
+      await scanWithCamera(page, t, await createBarcode());
+      await page.getByRole('tab', { name: t('counter.mode.topup') }).click();
+      await page.getByRole('textbox', { name: t('counter.topup.amount') }).fill('10500');
+      await page.getByRole('button', { name: /10,500/ }).click();
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'recent-transactions-empty',
+    isState: true,
+    async show(page, t) {
+      await stubResponse(page, /\/staff\/receipts/, { items: [], nextCursor: null });
+      await openReceiptsScreen(page);
+      await page.getByText(t('counter.history.emptyTitle')).waitFor();
+    },
+  },
+  captureServerError('quote', /^\/staff\/payments\/quote/, async (page, t) => {
+    await openCounter(page);
+    await enterSaleAmount(page, 4_500, t);
+  }),
+  captureServerError('scan', /^\/staff\/scans/, async (page) => {
+    await openCounter(page, { settings: { camera: 'unavailable' } });
+    await typeBarcode(page, '8'.repeat(22));
+  }),
+  captureServerError('menu-picker', /^\/menu/, async (page, t) => {
+    await openCounter(page);
+    await page.getByRole('button', { name: t('counter.sale.addItem') }).click();
+  }),
+  captureServerError('recent-transactions', /^\/staff\/receipts/, openReceiptsScreen),
+  captureLongText('sale', enterSale),
+  captureLongText('receipt', showReceipt),
 ]);

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { OrderRequest } from '@/lib/api/orders';
+import type { StackRoute } from '@/testing/routes';
 
 import { addPaymentMethod, buyCard, createMember, signInAs } from '../support/accounts';
-import { changeSettings, openApp } from '../support/app';
+import { changeSettings, openApp, type OpenAppOptions } from '../support/app';
 import { findStoreId } from '../support/catalog';
+import { LONG_ADDRESS, LONG_NOTE } from '../support/longText';
 import {
   advanceOrder,
   DELIVERY_ADDRESS,
@@ -14,6 +18,7 @@ import {
   placeOrder,
 } from '../support/orders';
 import { captureScreens } from '../support/screenshots';
+import { captureLongText, captureServerError } from '../support/stateCaptures';
 
 const QUANTITIES = { 'Caffè latte': 2, 'Salt bread': 1 };
 const FAR_STORE_NAME = '강남대로점';
@@ -47,6 +52,16 @@ function createOrderCapture(stepCount: number, overrides: Partial<OrderRequest> 
     await openOrder(page, account, order.id);
     await page.getByText(t('orders.receipt.total')).waitFor();
   };
+}
+
+async function showHistory(page: Page, t: TFunction) {
+  await openApp(page, { account: await signInAs('member'), routes: [{ name: 'OrderHistory' }] });
+  await page.getByText(t('orders.history.reorder')).first().waitFor();
+}
+
+async function showUnknownOrder(page: Page, options?: OpenAppOptions) {
+  const routes: StackRoute[] = [{ name: 'OrderStatus', params: { orderId: randomUUID() } }];
+  await openApp(page, { ...options, account: await createMember(), routes });
 }
 
 captureScreens('orders', [
@@ -180,13 +195,7 @@ captureScreens('orders', [
   },
   {
     name: 'history',
-    async show(page, t) {
-      await openApp(page, {
-        account: await signInAs('member'),
-        routes: [{ name: 'OrderHistory' }],
-      });
-      await page.getByText(t('orders.history.reorder')).first().waitFor();
-    },
+    show: showHistory,
   },
   {
     name: 'history-empty',
@@ -196,4 +205,34 @@ captureScreens('orders', [
       await page.getByText(t('orders.history.emptyTitle')).waitFor();
     },
   },
+
+  {
+    name: 'status-cancel',
+    isState: true,
+    async show(page, t) {
+      await createOrderCapture(0)(page, t);
+      await getButton(page, t('orders.progress.cancel.action')).click();
+      await page.getByText(t('orders.progress.cancel.title')).waitFor();
+    },
+  },
+  {
+    name: 'status-offline',
+    isState: true,
+    async show(page, t) {
+      await showUnknownOrder(page, { settings: { connection: 'offline' } });
+      await page.getByText(t('common.offline.title')).waitFor();
+    },
+  },
+  captureServerError('status', /^\/orders/, (page) => showUnknownOrder(page)),
+  captureServerError('checkout', /^\/orders\/quote/, async (page) =>
+    openCheckout(page, await createCardholder(), QUANTITIES),
+  ),
+  captureLongText('checkout', showSeededCheckout),
+  captureLongText('status', createOrderCapture(2)),
+  captureLongText('receipt', async (page, t) => {
+    const delivery = { mode: 'delivery', deliveryAddress: LONG_ADDRESS, ...deliveryPoint } as const;
+    await createOrderCapture(4, { ...delivery, note: LONG_NOTE })(page, t);
+    await page.getByText(LONG_NOTE).scrollIntoViewIfNeeded();
+  }),
+  captureLongText('history', showHistory),
 ]);
