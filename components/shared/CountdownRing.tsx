@@ -1,17 +1,11 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { createNumeralStyle } from '@/constants/typography';
 import { useColorTokens } from '@/hooks/shared/useColorTokens';
 import { useCountdown } from '@/hooks/shared/useCountdown';
+import { useCurrentTime } from '@/hooks/shared/useCurrentTime';
 
 import AppText from './AppText';
 
@@ -26,10 +20,8 @@ const CIRCLE_PROPS = {
   strokeWidth: STROKE_WIDTH,
   fill: 'none',
 };
-/** The arc is redrawn only when it has moved by a pixel of a dense display. */
-const PIXELS_PER_POINT = 3;
-
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+/** In this time a 60-second arc moves one pixel of a 3x display, so more frames show nothing. */
+const ARC_INTERVAL_MS = 160;
 
 interface CountdownRingProps {
   /** Epoch milliseconds. */
@@ -37,8 +29,19 @@ interface CountdownRingProps {
   totalSeconds: number;
 }
 
-function getArcOffset(seconds: number, totalSeconds: number): number {
-  return CIRCUMFERENCE * (1 - Math.max(0, seconds) / totalSeconds);
+function RemainingArc({ deadline, totalSeconds }: CountdownRingProps) {
+  const colors = useColorTokens();
+  const remainingSeconds = (deadline - useCurrentTime(ARC_INTERVAL_MS)) / 1000;
+  const remainingFraction = Math.min(1, Math.max(0, remainingSeconds / totalSeconds));
+  return (
+    <Circle
+      {...CIRCLE_PROPS}
+      stroke={colors.primary}
+      strokeLinecap="round"
+      strokeDasharray={CIRCUMFERENCE}
+      strokeDashoffset={CIRCUMFERENCE * (1 - remainingFraction)}
+    />
+  );
 }
 
 /** It owns the clock, so a tick re-renders nothing but the ring. */
@@ -46,17 +49,6 @@ export default function CountdownRing({ deadline, totalSeconds }: CountdownRingP
   const { t } = useTranslation();
   const colors = useColorTokens();
   const seconds = Math.min(totalSeconds, useCountdown(deadline));
-  const arcOffset = useSharedValue(getArcOffset(seconds, totalSeconds));
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: Math.round(arcOffset.get() * PIXELS_PER_POINT) / PIXELS_PER_POINT,
-  }));
-
-  // One animation per second follows the wall clock, also after the app was suspended.
-  useEffect(() => {
-    const timing = { duration: 1000, easing: Easing.linear };
-    arcOffset.set(withTiming(getArcOffset(seconds - 1, totalSeconds), timing));
-  }, [arcOffset, seconds, totalSeconds]);
-
   return (
     <View
       accessible
@@ -68,13 +60,7 @@ export default function CountdownRing({ deadline, totalSeconds }: CountdownRingP
       <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE_PROPS} stroke={colors.border} />
-          <AnimatedCircle
-            {...CIRCLE_PROPS}
-            stroke={colors.primary}
-            strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={arcProps}
-          />
+          <RemainingArc deadline={deadline} totalSeconds={totalSeconds} />
         </Svg>
       </View>
       <AppText allowFontScaling={false} style={createNumeralStyle(SIZE / 3)}>

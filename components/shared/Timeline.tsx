@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import ScaleIn from './ScaleIn';
 
-export interface TimelineStep {
+interface TimelineStep {
   title: string;
   description?: string;
   time?: string;

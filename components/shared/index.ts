@@ -42,7 +42,6 @@ export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as InlineNotice } from './InlineNotice';
 export { default as KeyValueRow } from './KeyValueRow';
-export { default as LeaveGuard } from './LeaveGuard';
 export { default as LevelBadge } from './LevelBadge';
 export { default as ListRow } from './ListRow';
 export { default as MenuImage } from './MenuImage';
@@ -91,7 +90,5 @@ export { setFieldErrors, showSubmitError } from './form/serverErrors';
 export { useAppForm, withForm } from './form/useAppForm';
 
 export type { ButtonAction, ButtonVariant } from './Button';
-export type { ChoiceOption } from './choiceOption';
 export type { IconName } from './Icon';
 export type { QueryState } from './QueryView';
-export type { TimelineStep } from './Timeline';
