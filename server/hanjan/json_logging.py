@@ -45,6 +45,9 @@ def build_logging_config(level: str) -> dict[str, Any]:
         "root": {"level": level, "handlers": ["console"]},
         "loggers": {
             "alembic.runtime.plugins": {"level": "WARNING"},
+            # Without a level, each adds a handler of its own, whose lines are neither JSON nor redacted.
+            "engineio.server": {"level": "ERROR"},
+            "socketio.server": {"level": "ERROR"},
             "gunicorn.error": {"handlers": [], "propagate": True},
             # Its lines hold the URL, which can hold a claim code or a searched phone number.
             "gunicorn.access": {"handlers": [], "propagate": False, "level": "ERROR"},

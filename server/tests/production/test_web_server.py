@@ -81,6 +81,12 @@ def test_request_is_logged_by_route_under_the_id_of_its_response(deployment, dir
     assert (entry["method"], entry["route"], entry["status"]) == ("GET", "/g/<claim_code>", 200)
 
 
+def test_socket_library_logs_json_only(deployment, direct_url):
+    requests.get(f"{direct_url}/socket.io/?EIO=4", headers={"Origin": "https://other.example"})
+
+    assert "engineio.server" in {entry["logger"] for entry in read_log_entries(deployment)}
+
+
 def test_request_id_of_a_proxy_is_kept(direct_url):
     headers = {"X-Request-Id": "0f9e8d7c6b5a49382716"}
 
