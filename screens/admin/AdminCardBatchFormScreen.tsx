@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import RequestDialog from '@/components/admin/RequestDialog';
+import { useConfirmedForm } from '@/components/admin/useConfirmedForm';
 import CardDesignChooser from '@/components/cards/CardDesignChooser';
 import { EditorNumberField, EditorTextField } from '@/components/editors/editorFields';
 import { FieldGroup, Screen, ScreenHeader } from '@/components/shared';
 import { useCreateCardBatch } from '@/hooks/admin/useCardBatches';
-import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import type { CardDesign } from '@/lib/api/cards';
 import { REQUEST_LIMITS } from '@/lib/api/requestLimits';
 import type { RootScreenProps } from '@/types/navigation';

@@ -83,7 +83,7 @@ export default function AdminCashOutListScreen() {
         )}
         empty={
           <EmptyStateView
-            artwork="noCards"
+            artwork="emptyCart"
             title={t(`admin.cashOuts.empty.${status}`)}
             message={t('admin.cashOuts.emptyMessage')}
           />

@@ -17,7 +17,9 @@ import type { RootScreenProps } from '@/types/navigation';
 
 function SupportOrderRow({ order }: { order: Schema<'SupportOrder'> }) {
   const { formatDateTime, getLocalizedText } = useFormatters();
-  const lines = order.items.map((line) => `${getLocalizedText(line, 'name')} ×${line.quantity}`);
+  const lines = order.items.map(
+    (line) => `${getLocalizedText(line, 'name')}\u00a0×${line.quantity}`,
+  );
   return (
     <ListRow
       title={`${order.storeName} #${order.pickupNo}`}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import RequestDialog from '@/components/admin/RequestDialog';
 import SummaryBox from '@/components/admin/SummaryBox';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
+import { useConfirmedForm } from '@/components/admin/useConfirmedForm';
 import QueryScreen from '@/components/cards/QueryScreen';
 import { EditorTextField } from '@/components/editors/editorFields';
 import { InlineNotice, KeyValueRow } from '@/components/shared';
-import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useMemberDetail, useReplacePhone } from '@/hooks/admin/useMembers';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import { useIdentifierField } from '@/hooks/signIn/useIdentifierField';
@@ -27,7 +27,7 @@ function PhoneForm({ member }: { member: MemberDetail }) {
       <MemberFormScreen
         title={t('admin.phone.title')}
         member={member}
-        footer={<form.SubmitButton label={t('admin.phone.submit')} />}
+        footer={<form.SubmitButton label={t('admin.phone.submit')} hasErrorSummary />}
       >
         <InlineNotice tone="reward" icon="alert-triangle" message={t('admin.phone.warning')} />
         <form.AppField name="phone" validators={phoneField.validators}>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import RequestDialog from '@/components/admin/RequestDialog';
 import StoreField from '@/components/admin/StoreField';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
+import { useConfirmedForm } from '@/components/admin/useConfirmedForm';
 import QueryScreen from '@/components/cards/QueryScreen';
 import { InlineNotice, RadioRow, RowGroup, useBoundField } from '@/components/shared';
-import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useAssignRole, useMemberDetail } from '@/hooks/admin/useMembers';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
@@ -60,7 +60,13 @@ function RoleForm({ member }: { member: MemberDetail }) {
       <MemberFormScreen
         title={t('admin.role.title')}
         member={member}
-        footer={<form.SubmitButton label={t('admin.role.submit')} isDisabled={isUnchanged} />}
+        footer={
+          <form.SubmitButton
+            label={t('admin.role.submit')}
+            hasErrorSummary
+            isDisabled={isUnchanged}
+          />
+        }
       >
         <form.AppField name="role">{() => <RoleField />}</form.AppField>
         {role === 'staff' && (
@@ -85,7 +91,9 @@ function RoleForm({ member }: { member: MemberDetail }) {
         sendRequest={() => assignRole.mutateAsync(assignment)}
         onSuccess={returnToMember}
       >
-        {isSelf && <InlineNotice tone="danger" message={t('admin.role.ownRole')} />}
+        {isSelf && (
+          <InlineNotice tone="reward" icon="alert-triangle" message={t('admin.role.ownRole')} />
+        )}
       </RequestDialog>
     </form.AppForm>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import RequestDialog from '@/components/admin/RequestDialog';
 import MemberFormScreen from '@/components/admin/support/MemberFormScreen';
 import StampChangeField from '@/components/admin/support/StampChangeField';
+import { useConfirmedForm } from '@/components/admin/useConfirmedForm';
 import QueryScreen from '@/components/cards/QueryScreen';
 import { EditorTextField } from '@/components/editors/editorFields';
-import { useConfirmedForm } from '@/hooks/admin/useConfirmedForm';
 import { useAdjustStamps, useMemberDetail } from '@/hooks/admin/useMembers';
 import { useReturnToMember } from '@/hooks/admin/useReturnToMember';
 import type { MemberDetail } from '@/lib/api/admin';
@@ -25,7 +25,7 @@ function StampForm({ member }: { member: MemberDetail }) {
       <MemberFormScreen
         title={t('admin.stamps.title')}
         member={member}
-        footer={<form.SubmitButton label={t('admin.stamps.submit')} />}
+        footer={<form.SubmitButton label={t('admin.stamps.submit')} hasErrorSummary />}
       >
         <form.AppField
           name="stampChange"

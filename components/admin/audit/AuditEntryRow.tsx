@@ -1,8 +1,8 @@
 import { ListRow } from '@/components/shared';
 import { AUDIT_RESOURCE_STYLES } from '@/constants/auditResources';
 import { useAuditText } from '@/hooks/admin/useAuditText';
+import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { ChangeText } from '@/lib/admin/auditText';
 import type { AuditEntry } from '@/lib/api/admin';
 
@@ -23,7 +23,7 @@ export default function AuditEntryRow({
 }) {
   const { formatDateTime } = useFormatters();
   const { sentence, actorName, changes } = useAuditText(entry);
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const style = AUDIT_RESOURCE_STYLES.find(({ resource }) =>
     entry.action.startsWith(`${resource}.`),
   );
@@ -33,7 +33,7 @@ export default function AuditEntryRow({
     <ListRow
       title={sentence}
       subtitle={[...previewLines, `${actorName} · ${formatDateTime(entry.createdAt)}`].join('\n')}
-      icon={isNarrowScreen ? undefined : style?.icon}
+      icon={hasRoomForIcon ? style?.icon : undefined}
       tone={style?.tone}
       onPress={onPress}
     />

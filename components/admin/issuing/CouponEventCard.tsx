@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText, Button, ListRow, ProgressBar, SurfaceCard, Tag } from '@/components/shared';
 import { useCouponEventText } from '@/hooks/admin/useCouponEventText';
+import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
 import { useFormatters } from '@/hooks/shared/useFormatters';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { CouponEvent } from '@/lib/api/admin';
 
 const STATUS_TONES = { running: 'primary', completed: 'success', stopped: 'neutral' } as const;
@@ -19,7 +19,7 @@ export default function CouponEventCard({
   const { t } = useTranslation();
   const { formatDateTime, getLocalizedText } = useFormatters();
   const { describeAudience, describeBenefit } = useCouponEventText();
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const { status, issuedCount, recipientCount } = event;
   const progressText =
     status === 'completed'
@@ -30,7 +30,7 @@ export default function CouponEventCard({
       <ListRow
         title={getLocalizedText(event, 'name')}
         subtitle={`${describeAudience(event)} · ${describeBenefit(event)}`}
-        icon={isNarrowScreen ? undefined : 'gift'}
+        icon={hasRoomForIcon ? 'gift' : undefined}
         tone="reward"
         trailing={<Tag label={t(`admin.events.statuses.${status}`)} tone={STATUS_TONES[status]} />}
       />

@@ -1,6 +1,6 @@
 import { Avatar, ListRow } from '@/components/shared';
+import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
 import { useMemberName } from '@/hooks/admin/useMemberName';
-import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import type { Schema } from '@/lib/api/types';
 import { formatPhoneNumber } from '@/lib/format';
 
@@ -14,13 +14,13 @@ interface MemberRowProps {
 
 export default function MemberRow({ user, storeName, onPress }: MemberRowProps) {
   const name = useMemberName()(user.nickname);
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const contact = user.phone ? formatPhoneNumber(user.phone) : user.email;
   return (
     <ListRow
       title={name}
       subtitle={[contact, storeName].filter(Boolean).join('\n')}
-      leading={!isNarrowScreen && <Avatar name={name} photoUrl={user.photoUrl} />}
+      leading={hasRoomForIcon && <Avatar name={name} photoUrl={user.photoUrl} />}
       trailing={<RoleTag user={user} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
