@@ -59,6 +59,9 @@ class Coupon(Entity, kw_only=True):
     __table_args__ = (
         Index(None, "user_id", "status", "id"),
         define_partial_index("ix_coupons_expiry", "expires_at", where="status = 'active'"),
+        define_partial_index(
+            "ix_coupons_reminder", "expires_at", where="status = 'active' AND reminded_at IS NULL"
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(define_foreign_key("users"))

@@ -409,6 +409,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
+        "ix_coupons_reminder",
+        "coupons",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND reminded_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_coupons_user_id_status_id"), "coupons", ["user_id", "status", "id"], unique=False
     )
     op.create_table(

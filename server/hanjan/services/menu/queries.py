@@ -11,9 +11,7 @@ from hanjan.extensions import db
 from hanjan.models.menu import MenuItem, SoldOutItem
 from hanjan.services.queries import execute_core
 
-VERSION_QUERY = select(
-    func.coalesce(func.sum(MenuItem.revision), 0), func.coalesce(func.sum(MenuItem.sold_out_revision), 0)
-)
+VERSION_QUERY = select(func.sum(MenuItem.revision), func.sum(MenuItem.sold_out_revision))
 ITEMS_AT_STORE_QUERY = (
     select(
         MenuItem,
@@ -33,7 +31,8 @@ class MenuVersion(NamedTuple):
 
 
 def get_menu_version() -> MenuVersion:
-    return MenuVersion(*execute_core(VERSION_QUERY).one())
+    items, sold_out = execute_core(VERSION_QUERY).one()
+    return MenuVersion(items or 0, sold_out or 0)
 
 
 def list_menu_items() -> Sequence[MenuItem]:
