@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Artwork, Icon } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 
 interface PinMarkerProps {
   label?: string;
@@ -15,7 +16,12 @@ export function PinMarker({ label, isStore }: PinMarkerProps) {
     <View className="items-center pb-2">
       {label ? (
         <View className="mb-1.5 max-w-[220px] rounded-full bg-inverse px-3 py-1.5">
-          <AppText variant="captionStrong" color="onInverse" numberOfLines={1}>
+          <AppText
+            variant="captionStrong"
+            color="onInverse"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+          >
             {label}
           </AppText>
         </View>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, ChoiceChips, SegmentedControl, Stepper } from '@/components/shared';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 import { listSelectedChoices, type SelectedChoice } from '@/lib/catalog/options';
 import type { OptionGroup, OptionSelection } from '@/lib/catalog/types';
 
@@ -45,6 +46,7 @@ function CountControl({ group, choice, onSelect }: GroupControlProps) {
 function ChoiceControl({ group, choice, onSelect }: GroupControlProps) {
   const { formatSignedWon, getLocalizedText } = useFormatters();
   const label = getLocalizedText(group, 'name');
+  const isLargeText = useIsLargeText();
   const options = group.choices.map((option) => ({
     value: option.id,
     label: getLocalizedText(option, 'name'),
@@ -65,7 +67,7 @@ function ChoiceControl({ group, choice, onSelect }: GroupControlProps) {
         {label}
       </AppText>
       {/* Wraps under the label where the screen is narrow or the label long. */}
-      <View className="grow basis-[256px]">
+      <View className={isLargeText ? 'w-full' : 'grow basis-[256px]'}>
         <ChoiceChips options={options} {...controlProps} />
       </View>
     </View>

@@ -5,6 +5,7 @@ import { AmountText, AppText, Button, MenuImage, SurfaceCard } from '@/component
 import { useLineText } from '@/hooks/orders/useLineText';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
+import { useIsLargeText } from '@/hooks/shared/useIsLargeText';
 import type { OrderSummary } from '@/lib/api/orders';
 import { isOrderOpen } from '@/lib/orders/progress';
 
@@ -23,6 +24,7 @@ export default function OrderHistoryCard({ order, onPress, onReorder }: OrderHis
   const imageSize = useIsCompactLayout() ? 48 : 72;
   const [firstLine] = order.items;
   const isOpen = isOrderOpen(order);
+  const isButtonBelow = useIsLargeText() && !isOpen;
   return (
     <View>
       <SurfaceCard onPress={onPress} isSelected={isOpen} className="gap-3">
@@ -39,7 +41,7 @@ export default function OrderHistoryCard({ order, onPress, onReorder }: OrderHis
             <AppText variant="bodySmall" color="textMuted">
               {order.storeName} · {t(`orders.mode.${order.mode}`)}
             </AppText>
-            <View className="min-h-10 justify-end pb-1.5">
+            <View className={`min-h-10 justify-end ${isButtonBelow ? 'pb-14' : 'pb-1.5'}`}>
               <AmountText amount={order.total} color={order.refundedAt ? 'textMuted' : 'text'} />
             </View>
           </View>

@@ -29,10 +29,12 @@ function OrderDetailLine({ icon, text, children }: OrderDetailLineProps) {
   return (
     <View className="flex-row items-center gap-2">
       <Icon name={icon} size={15} color="textMuted" />
-      <AppText variant="buttonSmall" selectable className="flex-1">
-        {text}
-      </AppText>
-      {children}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+        <AppText variant="buttonSmall" selectable className="shrink">
+          {text}
+        </AppText>
+        {children}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, BottomFade, Icon, ScalePressable } from '@/components/shared';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
 
@@ -44,7 +45,11 @@ export default function ViewSwitch({ value, onChange }: ViewSwitchProps) {
               className={`min-h-11 flex-row items-center gap-1.5 rounded-full px-4 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}
             >
               <Icon name={view} size={16} color={color} />
-              <AppText variant="buttonSmall" color={color}>
+              <AppText
+                variant="buttonSmall"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                color={color}
+              >
                 {t(`catalog.finder.${view}`)}
               </AppText>
             </ScalePressable>

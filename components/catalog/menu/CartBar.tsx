@@ -10,6 +10,7 @@ import {
   ScaleIn,
   ScalePressable,
 } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useCheckedCart } from '@/hooks/catalog/useCheckedCart';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useShadowStyle } from '@/hooks/shared/useColorTokens';
@@ -39,15 +40,28 @@ export default function CartBar() {
         >
           <ScaleIn key={unitCount}>
             <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary px-1.5">
-              <AppText variant="buttonSmall" color="onPrimary">
+              <AppText
+                variant="buttonSmall"
+                maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+                color="onPrimary"
+              >
                 {unitCount}
               </AppText>
             </View>
           </ScaleIn>
-          <AppText variant="button" color="onInverse" className="flex-1">
+          <AppText
+            variant="button"
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+            color="onInverse"
+            className="flex-1"
+          >
             {t('catalog.cart.view')}
           </AppText>
-          <AmountText amount={subtotal} color="onInverse" />
+          <AmountText
+            amount={subtotal}
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+            color="onInverse"
+          />
           <Icon name="chevron-right" size={18} color="onInverse" />
         </ScalePressable>
       </View>

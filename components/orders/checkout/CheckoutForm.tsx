@@ -12,7 +12,6 @@ import {
 import { usePreventBackWhilePaying } from '@/hooks/app/useMoneyMutation';
 import { useTopup } from '@/hooks/cards/useCardMutations';
 import { useCheckout } from '@/hooks/orders/useCheckout';
-import { useCheckoutForm } from '@/hooks/orders/useCheckoutForm';
 
 import CheckoutFields from './CheckoutFields';
 import CheckoutFooter from './CheckoutFooter';
@@ -22,6 +21,7 @@ import FarStoreDialog from './FarStoreDialog';
 import OrderRefusalSheet from './OrderRefusalSheet';
 import PaySourceSheets from './PaySourceSheets';
 import ShortfallTopupSheet from './ShortfallTopupSheet';
+import { useCheckoutForm } from './useCheckoutForm';
 
 const SKELETON = (
   <SkeletonGroup>

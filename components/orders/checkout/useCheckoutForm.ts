@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { setFieldErrors, useAppForm } from '@/components/shared';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
+import type { Checkout } from '@/hooks/orders/useCheckout';
+import { usePlaceOrder } from '@/hooks/orders/usePlaceOrder';
 import { getInvalidFields } from '@/lib/api/errors';
 import { formatPhoneNumber } from '@/lib/format';
 import { isStoreConfirmationNeeded } from '@/lib/orders/checkout';
-
-import type { Checkout } from './useCheckout';
-import { usePlaceOrder } from './usePlaceOrder';
 
 /** The note and contact number, and the submission that turns a quote into an order. */
 export function useCheckoutForm(checkout: Checkout, onConfirmStore: () => void) {
