@@ -4,17 +4,8 @@ import { buildStore } from '@/testing/fixtures/catalog';
 
 import { createMember, signInAs } from './support/accounts';
 import { openApp, type OpenAppOptions } from './support/app';
-import { findMenuItemId, STAFF_STORE_NAME } from './support/catalog';
+import { findMenuItemId, LOCATION_DENIED, openOrderTab, STAFF_STORE_NAME } from './support/catalog';
 import { expect, test } from './support/fixtures';
-
-async function openOrderTab(page: Page, settings?: OpenAppOptions['settings']) {
-  const account = await createMember();
-  await openApp(page, {
-    account,
-    settings,
-    routes: [{ name: 'MemberTabs', params: { screen: 'Order' } }],
-  });
-}
 
 async function openMenu(page: Page) {
   await openOrderTab(page);
@@ -93,7 +84,7 @@ test('an item that staff mark sold out changes on an open menu', async ({ page }
 });
 
 test('without location, a delivery address is pinned on the map of a region', async ({ page }) => {
-  await openOrderTab(page, { location: 'denied' });
+  await openOrderTab(page, undefined, LOCATION_DENIED);
   await page.getByRole('radio', { name: '배달', exact: true }).click();
   await page.getByRole('button', { name: '배달 주소 입력' }).click();
 

@@ -3,32 +3,27 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { StackRoute } from '@/testing/routes';
-
 import { createMember } from '../support/accounts';
-import { changeSettings, openApp, type OpenAppOptions } from '../support/app';
+import { changeSettings, type OpenAppOptions } from '../support/app';
 import { waitForText } from '../support/captures';
-import { findMenuItemId, findStoreId, STAFF_STORE_NAME } from '../support/catalog';
+import {
+  findMenuItemId,
+  LOCATION_DENIED,
+  openOrderTab,
+  STAFF_STORE_NAME,
+} from '../support/catalog';
 import { LONG_ADDRESS } from '../support/longText';
 import { captureScreens } from '../support/screenshots';
 import { captureLongText, captureServerError } from '../support/stateCaptures';
 import { stubResponse } from '../support/stubs';
 
-const ORDER_TAB: StackRoute = { name: 'MemberTabs', params: { screen: 'Order' } };
-const LOCATION_DENIED = { settings: { location: 'denied' } } as const;
-
-async function openRoute(page: Page, route?: StackRoute, options: OpenAppOptions = {}) {
-  const account = options.account ?? (await createMember());
-  await openApp(page, { ...options, account, routes: route ? [ORDER_TAB, route] : [ORDER_TAB] });
-}
-
 async function openMode(page: Page, label: string, options?: OpenAppOptions) {
-  await openRoute(page, undefined, options);
+  await openOrderTab(page, undefined, options);
   await page.getByRole('radio', { name: label, exact: true }).click();
 }
 
 async function openMenu(page: Page, storeName = STAFF_STORE_NAME) {
-  await openRoute(page);
+  await openOrderTab(page);
   await page.getByRole('radio', { name: storeName }).click();
   await page.getByRole('button', { name: storeName }).click();
 }
@@ -36,13 +31,7 @@ async function openMenu(page: Page, storeName = STAFF_STORE_NAME) {
 async function openItem(page: Page, name: string) {
   const account = await createMember();
   const menuItemId = await findMenuItemId(account, name);
-  await openRoute(page, { name: 'ItemOptions', params: { menuItemId } }, { account });
-}
-
-async function openStore(page: Page, name: string) {
-  const account = await createMember();
-  const storeId = await findStoreId(account, name);
-  await openRoute(page, { name: 'StoreDetail', params: { storeId } }, { account });
+  await openOrderTab(page, { name: 'ItemOptions', params: { menuItemId } }, { account });
 }
 
 async function openDelivery(page: Page, t: TFunction, address: string, lat: number, lng: number) {
@@ -52,16 +41,11 @@ async function openDelivery(page: Page, t: TFunction, address: string, lat: numb
   await page.getByText(address).first().waitFor();
 }
 
-async function openStoreView(page: Page, view: 'list' | 'map') {
-  await openRoute(page, { name: 'Stores', params: { view } });
-  await waitForText(page, STAFF_STORE_NAME);
-}
-
 captureScreens('catalog', [
   {
     name: 'order-pickup',
     async show(page) {
-      await openRoute(page);
+      await openOrderTab(page);
       await waitForText(page, STAFF_STORE_NAME);
     },
   },
@@ -95,29 +79,14 @@ captureScreens('catalog', [
   {
     name: 'order-setup',
     async show(page) {
-      await openRoute(page, { name: 'OrderSetup', params: { isChange: true } });
+      await openOrderTab(page, { name: 'OrderSetup', params: { isChange: true } });
       await waitForText(page, STAFF_STORE_NAME);
-    },
-  },
-  {
-    name: 'stores-list',
-    show: (page) => openStoreView(page, 'list'),
-  },
-  {
-    name: 'stores-map',
-    show: (page) => openStoreView(page, 'map'),
-  },
-  {
-    name: 'store-detail',
-    async show(page, t) {
-      await openStore(page, '뚝섬 DT점');
-      await waitForText(page, t('catalog.hours.title'));
     },
   },
   {
     name: 'delivery-address',
     async show(page, t) {
-      await openRoute(page, { name: 'DeliveryAddress' });
+      await openOrderTab(page, { name: 'DeliveryAddress' });
       await page
         .getByRole('textbox', { name: t('catalog.address.label') })
         .fill('서울 성동구 성수이로 88, 502호');
@@ -126,13 +95,6 @@ captureScreens('catalog', [
   {
     name: 'order-delivery',
     show: (page, t) => openDelivery(page, t, '서울 성동구 성수이로 88, 502호', 37.5425, 127.0566),
-  },
-  {
-    name: 'stores-location-denied',
-    async show(page, t) {
-      await openRoute(page, { name: 'Stores' }, LOCATION_DENIED);
-      await waitForText(page, t('catalog.location.byRegion'));
-    },
   },
   {
     name: 'order-no-delivery-store',
@@ -156,7 +118,7 @@ captureScreens('catalog', [
     name: 'order-location-denied',
     isState: true,
     async show(page, t) {
-      await openRoute(page, undefined, LOCATION_DENIED);
+      await openOrderTab(page, undefined, LOCATION_DENIED);
       await waitForText(page, t('catalog.location.findByName'));
     },
   },
@@ -164,7 +126,7 @@ captureScreens('catalog', [
     name: 'order-store-picker',
     isState: true,
     async show(page, t) {
-      await openRoute(page);
+      await openOrderTab(page);
       await page.getByRole('button', { name: t('catalog.setup.findOther') }).click();
       await page.getByRole('searchbox').fill('ㅂㅅ');
     },
@@ -173,7 +135,7 @@ captureScreens('catalog', [
     name: 'order-offline',
     isState: true,
     async show(page, t) {
-      await openRoute(page);
+      await openOrderTab(page);
       await waitForText(page, STAFF_STORE_NAME);
       await changeSettings(page, { connection: 'offline' });
       await waitForText(page, t('common.offline.title'));
@@ -218,26 +180,6 @@ captureScreens('catalog', [
     },
   },
   {
-    name: 'stores-map-country',
-    isState: true,
-    async show(page) {
-      await openRoute(page, { name: 'Stores', params: { view: 'map' } }, LOCATION_DENIED);
-      await page
-        .getByRole('button', { name: /^제주|^서귀포/ })
-        .first()
-        .waitFor();
-    },
-  },
-  {
-    name: 'store-card-excluded',
-    isState: true,
-    async show(page, t) {
-      await openStore(page, '건대역사점');
-      await waitForText(page, t('catalog.hours.title'));
-    },
-  },
-
-  {
     name: 'order-plate-invalid',
     isState: true,
     async show(page, t) {
@@ -250,27 +192,10 @@ captureScreens('catalog', [
   {
     name: 'delivery-address-incomplete',
     async show(page, t) {
-      await openRoute(page, { name: 'DeliveryAddress' }, LOCATION_DENIED);
+      await openOrderTab(page, { name: 'DeliveryAddress' }, LOCATION_DENIED);
       await page.getByRole('textbox').fill(LONG_ADDRESS);
       await page.getByRole('button', { name: t('catalog.address.submit') }).click();
       await waitForText(page, t('catalog.address.pinRequired'));
-    },
-  },
-  {
-    name: 'stores-no-match',
-    isState: true,
-    async show(page, t) {
-      await openStoreView(page, 'list');
-      await page.getByRole('searchbox').fill('울릉도');
-      await waitForText(page, t('catalog.finder.noMatch'));
-    },
-  },
-  {
-    name: 'stores-offline',
-    isState: true,
-    async show(page, t) {
-      await openRoute(page, { name: 'Stores' }, { settings: { connection: 'offline' } });
-      await waitForText(page, t('common.offline.title'));
     },
   },
   {
@@ -286,14 +211,13 @@ captureScreens('catalog', [
     name: 'item-discontinued',
     isState: true,
     async show(page, t) {
-      await openRoute(page, { name: 'ItemOptions', params: { menuItemId: randomUUID() } });
+      await openOrderTab(page, { name: 'ItemOptions', params: { menuItemId: randomUUID() } });
       await waitForText(page, t('catalog.item.discontinued'));
     },
   },
-  captureServerError('order', /^\/stores/, (page) => openRoute(page)),
+  captureServerError('order', /^\/stores/, (page) => openOrderTab(page)),
   captureServerError('menu', /^\/menu/, (page) => openMenu(page)),
   captureServerError('item-options', /^\/menu/, (page) => openItem(page, '카페 라떼')),
-  captureServerError('store-detail', /^\/stores/, (page) => openStore(page, '뚝섬 DT점')),
   captureLongText('order', (page, t) => openDelivery(page, t, LONG_ADDRESS, 37.5425, 127.0566)),
   captureLongText('menu', async (page) => {
     await openMenu(page);
@@ -303,10 +227,4 @@ captureScreens('catalog', [
     await openItem(page, '카페 라떼');
     await waitForText(page, t('catalog.item.earns'));
   }),
-  captureLongText('store-detail', async (page, t) => {
-    await openStore(page, '뚝섬 DT점');
-    await waitForText(page, t('catalog.hours.title'));
-  }),
-  captureLongText('stores-list', (page) => openStoreView(page, 'list')),
-  captureLongText('stores-map', (page) => openStoreView(page, 'map')),
 ]);

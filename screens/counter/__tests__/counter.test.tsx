@@ -1,54 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dropConnection, rejectWith } from '@/testing/fakeApi';
-import { buildMenuItem, buildStoreState, DRINK_OPTIONS } from '@/testing/fixtures/catalog';
-import {
-  APP_BARCODE,
-  buildCardScan,
-  buildPaymentReceipt,
-  buildSaleQuote,
-  buildTopupReceipt,
-} from '@/testing/fixtures/counter';
+import { APP_BARCODE, buildCardScan, buildSaleQuote } from '@/testing/fixtures/counter';
 import { buildCoupon } from '@/testing/fixtures/orders';
-import { buildStaffUser } from '@/testing/fixtures/users';
-import { enterText, pressControl } from '@/testing/interactions';
-import { advanceTime, renderApp, type RenderAppOptions } from '@/testing/renderApp';
+import { pressControl } from '@/testing/interactions';
+import { advanceTime } from '@/testing/renderApp';
+import { enterAmount, renderCounter, scanBarcode, typeBarcode } from '@/testing/renderCounter';
 
 const SHORT_QUOTE = buildSaleQuote({ total: 35_000, cardAmount: 35_000, shortfall: 2600 });
-
-function renderCounter({ responses, ...options }: RenderAppOptions = {}) {
-  return renderApp({
-    user: buildStaffUser(),
-    routes: [{ name: 'StaffTabs', params: { screen: 'Counter' } }],
-    responses: {
-      'GET /stores/{store_id}': buildStoreState(),
-      'GET /menu': { items: [buildMenuItem({ options: DRINK_OPTIONS })] },
-      'POST /staff/scans': buildCardScan(),
-      'POST /staff/payments/quote': buildSaleQuote(),
-      'POST /staff/payments': buildPaymentReceipt(),
-      'POST /staff/topups': buildTopupReceipt(),
-      ...responses,
-    },
-    ...options,
-  });
-}
-
-async function scanBarcode(barcode = APP_BARCODE) {
-  fireEvent(await screen.findByTestId('scanner'), 'scan', barcode);
-  await advanceTime(500);
-}
-
-async function typeBarcode(text: string) {
-  fireEvent(await screen.findByLabelText('바코드 번호'), 'submitEditing', {
-    nativeEvent: { text },
-  });
-  await advanceTime(500);
-}
-
-async function enterAmount(text: string) {
-  await pressControl('금액 입력');
-  await enterText('받을 금액', text);
-}
 
 describe('scanning', () => {
   test('shows the member and the balance of a scanned card', async () => {

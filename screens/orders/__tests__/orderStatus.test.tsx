@@ -64,7 +64,7 @@ describe('order status', () => {
     const { api, device } = await renderOrder();
     await device.setPushConnected(false);
     await screen.findByText('주문을 보냈어요');
-    const notify = jest.spyOn(Haptics, 'notificationAsync').mockClear();
+    const notify = jest.mocked(Haptics.notificationAsync).mockClear();
 
     api.setResponses({ [GET_ORDER]: buildOrderDetail({ status: 'ready', readyAt: TIME }) });
     await advanceTime(15_100);
