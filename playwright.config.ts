@@ -32,5 +32,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.ts' },
   ],
 });
