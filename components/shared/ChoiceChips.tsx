@@ -16,7 +16,7 @@ export default function ChoiceChips<Value extends ChoiceValue>({
 }: ChoiceProps<Value>) {
   const hasManyOptions = options.length > MAX_EQUAL_COLUMN_COUNT;
   const isWrapped = useIsLargeText() || hasManyOptions;
-  const wrappedClassName = hasManyOptions ? 'px-3.5' : 'grow px-2';
+  const wrappedClassName = hasManyOptions ? 'px-3.5' : 'min-w-[40%] grow px-2';
   return (
     <View
       role="radiogroup"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/shared/useAnnouncement';
 
 import AppText from './AppText';
-import Icon from './Icon';
+import FirstLineIcon from './FirstLineIcon';
 
 interface FieldMessageProps {
   error?: string;
@@ -17,9 +17,7 @@ export default function FieldMessage({ error, hint }: FieldMessageProps) {
   if (error) {
     return (
       <View role="alert" className="shrink flex-row gap-1.5">
-        <View className="pt-0.5">
-          <Icon name="alert-circle" size={14} color="danger" />
-        </View>
+        <FirstLineIcon name="alert-circle" size={14} color="danger" />
         <AppText variant="bodySmallStrong" color="danger" className="shrink">
           {error}
         </AppText>

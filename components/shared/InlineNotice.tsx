@@ -7,7 +7,8 @@ import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 
 import AppText from './AppText';
 import type { ButtonAction } from './Button';
-import Icon, { type IconName } from './Icon';
+import FirstLineIcon from './FirstLineIcon';
+import type { IconName } from './Icon';
 import TextButton from './TextButton';
 
 interface InlineNoticeProps {
@@ -46,9 +47,7 @@ export default function InlineNotice({
       style={{ backgroundColor: colors[background] }}
     >
       <View className="flex-1 flex-row gap-2">
-        <View className="pt-px">
-          <Icon name={icon} size={16} color={foreground} />
-        </View>
+        <FirstLineIcon name={icon} size={16} color={foreground} />
         <View className="flex-1 gap-0.5">
           {title ? (
             <AppText variant="buttonSmall" color={foreground}>

@@ -38,7 +38,7 @@ export default function KeyValueRow({
         <AppText
           variant="bodyStrong"
           color={valueColor}
-          className={`text-right ${isLargeText ? '' : 'flex-1'}`}
+          className={`text-right ${isLargeText ? 'max-w-full' : 'min-w-0 flex-1'}`}
         >
           {value}
         </AppText>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { ServiceOverrides } from '@/testing/fakeDevice';
 import { buildUser } from '@/testing/fixtures/users';
@@ -139,6 +140,17 @@ test('with the lock off, the app switcher still shows only a cover', async () =>
 
   expect(screen.getByTestId('snapshot-cover')).toBeOnTheScreen();
   expect(services.system.protectSnapshot).toHaveBeenCalled();
+});
+
+test('a permission dialog has the app behind it, not the cover', async () => {
+  const { device, answerPrompt } = await renderLockedApp([{ name: 'Settings' }], {
+    appState: { isSystemUiOpen: () => true },
+  });
+  await answerPrompt(true);
+
+  await device.setAppState(Platform.OS === 'android' ? 'background' : 'inactive');
+
+  expect(screen.queryByTestId('snapshot-cover')).toBeNull();
 });
 
 test('with the lock off, a return from the background needs no prompt', async () => {
