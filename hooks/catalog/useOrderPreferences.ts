@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/hooks/app/useApi';
 
 const PREFERENCES_KEY = ['order-preferences'];
+const NO_STORE_IDS: string[] = [];
 
 /** The member's saved plates and addresses, and recently used stores. */
 export function useOrderPreferences() {
@@ -12,6 +13,10 @@ export function useOrderPreferences() {
     queryFn: api.catalog.getOrderPreferences,
     meta: { topics: ['order'] },
   });
+}
+
+export function useRecentStoreIds(): string[] {
+  return useOrderPreferences().data?.recentStoreIds ?? NO_STORE_IDS;
 }
 
 function usePreferenceMutation<Variables, Result>(

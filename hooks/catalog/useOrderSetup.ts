@@ -4,14 +4,14 @@ import { useCurrentTime } from '@/hooks/shared/useCurrentTime';
 import { useIsScreenFocused } from '@/hooks/shared/useIsScreenFocused';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import { STATUS_REFRESH_INTERVAL_MS } from '@/lib/catalog/hours';
-import { isOfferedForMode, locateStores } from '@/lib/catalog/storeLists';
+import { isOfferedForMode } from '@/lib/catalog/storeLists';
 import { suggestStores } from '@/lib/catalog/storeSuggestions';
 import type { OrderMode } from '@/lib/catalog/types';
 
 import { useCartStore } from './useCartStore';
 import { useDevicePosition } from './useDevicePosition';
-import { useOrderPreferences, useSavePlate } from './useOrderPreferences';
-import { useStores } from './useStores';
+import { useLocatedStores } from './useLocatedStores';
+import { useOrderPreferences, useRecentStoreIds, useSavePlate } from './useOrderPreferences';
 
 /** Few enough to keep the store search in view, with the field that a mode adds. */
 const SUGGESTION_COUNTS = { pickup: 3, drive: 2, delivery: 2 };
@@ -26,7 +26,6 @@ export interface OrderDraft {
 export function useOrderSetup(initialDraft: OrderDraft) {
   const [draft, setDraft] = useState(initialDraft);
   const cart = useCartStore((state) => state);
-  const storesQuery = useStores();
   const preferences = useOrderPreferences().data;
   const savePlate = useSavePlate();
   const isShortScreen = useIsShortScreen();
@@ -35,12 +34,11 @@ export function useOrderSetup(initialDraft: OrderDraft) {
   const mode = draft.mode ?? cart.mode;
   const plate = draft.plate ?? cart.plate ?? preferences?.plates[0]?.plate ?? '';
   const address = cart.address ?? preferences?.addresses[0] ?? null;
-  const recentStoreIds = preferences?.recentStoreIds ?? [];
+  const recentStoreIds = useRecentStoreIds();
   const location = useDevicePosition({ shouldPrompt: useIsScreenFocused() && mode !== 'delivery' });
   const origin = mode === 'delivery' ? address : location.position;
-  const stores = locateStores(storesQuery.data ?? [], origin).filter((store) =>
-    isOfferedForMode(store, mode),
-  );
+  const storesQuery = useLocatedStores(origin);
+  const stores = (storesQuery.data ?? []).filter((store) => isOfferedForMode(store, mode));
 
   // An empty cart starts at the nearest store, so that no order goes to yesterday's by habit.
   const keptStoreId = cart.lines.length > 0 || !origin ? cart.storeId : null;

@@ -27,12 +27,14 @@ function ItemTitle({ item }: { item: MenuItem }) {
   const description = getLocalizedText(item, 'description');
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <AppText variant="heading1" role="heading" className="shrink">
-          {getLocalizedText(item, 'name')}
-        </AppText>
-        {item.earnsReward && <Tag label={t('catalog.item.earns')} tone="reward" icon="award" />}
-        <AmountText amount={item.price} variant="numeralSm" className="ml-auto" />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <AppText variant="heading1" role="heading" className="shrink">
+            {getLocalizedText(item, 'name')}
+          </AppText>
+          {item.earnsReward && <Tag label={t('catalog.item.earns')} tone="reward" icon="award" />}
+        </View>
+        <AmountText amount={item.price} variant="numeralSm" />
       </View>
       {description !== '' && (
         <AppText variant="bodySmall" color="textMuted">
