@@ -72,6 +72,7 @@ function AmountRows({ counter: { draft, updateDraft } }: { counter: Counter }) {
           min={0}
           max={MAX_SALE_AMOUNT}
           step={SALE_AMOUNT_STEP}
+          autoFocus={!draft.amount}
         />
       </View>
       <ListRow

@@ -25,6 +25,7 @@ export interface AmountEntryProps {
   step?: number;
   error?: string;
   hint?: string;
+  autoFocus?: boolean;
 }
 
 /** A large amount that can be typed, or stepped with the buttons at its sides. */
@@ -37,6 +38,7 @@ export default function AmountEntry({
   step = 1000,
   error,
   hint,
+  autoFocus,
 }: AmountEntryProps) {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
@@ -82,6 +84,7 @@ export default function AmountEntry({
             onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
+            autoFocus={autoFocus}
             inputMode="numeric"
             selectTextOnFocus
             caretHidden
