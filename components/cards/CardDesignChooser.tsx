@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardThumbnail, QueryView, ScalePressable, Skeleton } from '@/components/shared';
+import {
+  CardThumbnail,
+  ErrorNotice,
+  QueryView,
+  ScalePressable,
+  Skeleton,
+} from '@/components/shared';
 import { useCardName } from '@/hooks/cards/useCardName';
 import { useCardDesigns } from '@/hooks/cards/useCards';
 import type { CardDesign } from '@/lib/api/cards';
@@ -21,6 +27,10 @@ export default function CardDesignChooser({
   const { t } = useTranslation();
   const getCardName = useCardName();
   const designsQuery = useCardDesigns();
+  if (designsQuery.isLoadingError) {
+    return <ErrorNotice error={designsQuery.error} onRetry={designsQuery.refetch} />;
+  }
+
   return (
     <QueryView
       query={designsQuery}

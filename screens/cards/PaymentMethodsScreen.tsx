@@ -46,17 +46,20 @@ export default function PaymentMethodsScreen() {
   const paymentMethodsQuery = usePaymentMethods();
   const addition = useAddPaymentMethod();
   const [methodToRemove, setMethodToRemove] = useState<PaymentMethod | null>(null);
+  const hasLoaded = paymentMethodsQuery.data !== undefined;
   return (
     <Screen
       header={<ScreenHeader title={t('cards.paymentMethods.title')} />}
       onRefresh={paymentMethodsQuery.refetch}
       footer={
-        <Button
-          icon="plus"
-          label={t('cards.paymentMethods.add')}
-          isLoading={addition.isPending}
-          onPress={() => addition.mutate()}
-        />
+        hasLoaded && (
+          <Button
+            icon="plus"
+            label={t('cards.paymentMethods.add')}
+            isLoading={addition.isPending}
+            onPress={() => addition.mutate()}
+          />
+        )
       }
     >
       <QueryView
@@ -81,7 +84,7 @@ export default function PaymentMethodsScreen() {
           </RowGroup>
         )}
       </QueryView>
-      <InlineNotice icon="shield" message={t('cards.paymentMethods.security')} />
+      {hasLoaded && <InlineNotice icon="shield" message={t('cards.paymentMethods.security')} />}
       <RemovePaymentMethodDialog
         paymentMethod={methodToRemove}
         onClose={() => setMethodToRemove(null)}

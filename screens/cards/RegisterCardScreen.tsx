@@ -13,6 +13,7 @@ import {
   showSubmitError,
   useAppForm,
 } from '@/components/shared';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useIsOnline } from '@/hooks/app/useConnection';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useRegisterCard } from '@/hooks/cards/useCardMutations';
@@ -89,6 +90,7 @@ export default function RegisterCardScreen() {
               placeholder="0000 0000 0000 0000"
               inputMode="numeric"
               autoComplete="off"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               formatText={formatCardNumber}
               trailing={
                 isCardNumberValid(number) && <Icon name="check-circle" size={20} color="success" />

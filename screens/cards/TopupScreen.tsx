@@ -27,7 +27,7 @@ import { useShowCardResult } from '@/hooks/cards/useShowCardResult';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { Card } from '@/lib/api/cards';
 import type { Schema } from '@/lib/api/types';
-import { MIN_TOPUP_AMOUNT } from '@/lib/cards/limits';
+import { getLargestAllowedAmount, MIN_TOPUP_AMOUNT } from '@/lib/cards/limits';
 import type { RootScreenProps } from '@/types/navigation';
 
 const DEFAULT_AMOUNT = 30_000;
@@ -37,6 +37,12 @@ interface TopupFormProps {
   cardList: Schema<'CardList'>;
   initialAmount: number;
   onChangeCard: (cardId: string) => void;
+}
+
+/** Near the limit, the form starts from an amount that can still be topped up. */
+function getDefaultAmount(remainingAllowance: number): number {
+  const allowedAmount = getLargestAllowedAmount(remainingAllowance);
+  return Math.max(MIN_TOPUP_AMOUNT, Math.min(DEFAULT_AMOUNT, allowedAmount));
 }
 
 function useTopupForm(cardId: string, initialAmount: number) {
@@ -121,7 +127,7 @@ export default function TopupScreen({ route }: RootScreenProps<'Topup'>) {
           <TopupForm
             card={card}
             cardList={cardList}
-            initialAmount={route.params.amount ?? DEFAULT_AMOUNT}
+            initialAmount={route.params.amount ?? getDefaultAmount(cardList.remainingAllowance)}
             onChangeCard={setCardId}
           />
         ) : (

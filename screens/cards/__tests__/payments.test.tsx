@@ -56,6 +56,12 @@ describe('top up', () => {
     });
   });
 
+  test('near the limit it starts from the largest allowed amount', async () => {
+    await renderTopup({ 'GET /cards': { ...buildCardList(), remainingAllowance: 12_500 } });
+
+    expect(await screen.findByRole('button', { name: '12,000원 충전하기' })).toBeOnTheScreen();
+  });
+
   test('a double tap sends one request', async () => {
     const { api } = await renderTopup();
     const button = await screen.findByRole('button', { name: '30,000원 충전하기' });
