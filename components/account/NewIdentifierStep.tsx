@@ -64,6 +64,8 @@ export default function NewIdentifierStep({ kind, sendCode, onCodesSent }: NewId
               {...inputProps}
               label={t(`account.identifier.${kind}.new`)}
               autoFocus
+              enterKeyHint="send"
+              onSubmitEditing={() => form.handleSubmit()}
             />
           )}
         </form.AppField>

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, BackButton, Confetti, GradientView, HeaderBar } from '@/components/shared';
+import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { CardDesign } from '@/lib/api/cards';
@@ -32,6 +33,7 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
+  const isDecorated = isFestive && !isShortScreen;
   const paddingBottom = useBottomOffset() + 4;
   return (
     <GradientView gradient="feature" className="flex-1" style={{ paddingTop: Math.max(top, 8) }}>
@@ -44,9 +46,13 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
           className={`grow items-center justify-center gap-2 px-8 ${isShortScreen ? 'pb-6' : 'pb-12'}`}
         >
           <Hills />
-          {isFestive && <Confetti />}
-          {isFestive && !isShortScreen && (
-            <AppText variant="overline" color="featureLabel">
+          {isDecorated && <Confetti />}
+          {isDecorated && (
+            <AppText
+              variant="overline"
+              color="featureLabel"
+              maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+            >
               {t('gifts.claim.overline')}
             </AppText>
           )}
@@ -58,7 +64,7 @@ export default function GiftHeroLayout(props: GiftHeroLayoutProps) {
           >
             {title}
           </AppText>
-          <View className={`max-w-[320px] ${isShortScreen ? 'mt-3 w-[88%]' : 'mt-6 w-full'}`}>
+          <View className={`w-full max-w-[320px] ${isShortScreen ? 'mt-3' : 'mt-6'}`}>
             {isFestive && (
               <GradientView
                 gradient="reward"

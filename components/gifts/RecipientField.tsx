@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextButton, TextField, useBoundField } from '@/components/shared';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { formatPhoneNumber } from '@/lib/format';
 import type { Recipient } from '@/lib/gifts/recipients';
 
@@ -37,6 +38,7 @@ export default function RecipientField({ name, onChangeName }: RecipientFieldPro
         placeholder="010-0000-0000"
         inputMode="tel"
         autoComplete="off"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         value={value}
         error={error}
         hint={name ? t('gifts.compose.recipientName', { name }) : undefined}

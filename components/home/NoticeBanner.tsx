@@ -6,6 +6,7 @@ import { AppText, Button, Carousel, FeaturePanel } from '@/components/shared';
 import { DURATIONS } from '@/constants/motion';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useFormatters } from '@/hooks/shared/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/shared/useIsNarrowScreen';
 import { useIsScreenVisible } from '@/hooks/shared/useOverlayQueue';
 import type { HomeOverview } from '@/lib/api/home';
 
@@ -16,6 +17,7 @@ export default function NoticeBanner({ notices }: { notices: HomeOverview['featu
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getLocalizedText } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const isVisible = useIsScreenVisible();
   if (notices.length === 0) return null;
   return (
@@ -27,11 +29,15 @@ export default function NoticeBanner({ notices }: { notices: HomeOverview['featu
             artwork={PAGE_ARTWORK[index % PAGE_ARTWORK.length]}
             className="min-h-[204px] grow"
           >
-            <AppText variant="overline" color="featureLabel">
+            <AppText
+              variant="overline"
+              color="featureLabel"
+              maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+            >
               {t('home.banner.overline')}
             </AppText>
             <AppText
-              variant="heading2"
+              variant={isNarrowScreen ? 'heading3' : 'heading2'}
               color="white"
               numberOfLines={3}
               maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}

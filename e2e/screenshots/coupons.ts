@@ -19,9 +19,17 @@ async function openCoupons(page: Page, t: TFunction) {
 
 async function openLongCoupons(page: Page, t: TFunction) {
   const name = '한잔 10주년 기념 전국 매장 단골손님 감사 이벤트 특별 할인 쿠폰';
+  const expiresAt = new Date(Date.now() + 2 * 86_400_000).toISOString();
   const coupons = [
-    buildCoupon({ name, value: 100_000 }),
-    buildCoupon({ id: 'drink', name, kind: 'free_drink', value: 12_000, source: 'level' }),
+    buildCoupon({ name, expiresAt, value: 100_000 }),
+    buildCoupon({
+      id: 'drink',
+      name,
+      expiresAt,
+      kind: 'free_drink',
+      value: 12_000,
+      source: 'level',
+    }),
   ];
   await stubResponse(page, /\/coupons\?/, buildPage(coupons));
   await openCoupons(page, t);

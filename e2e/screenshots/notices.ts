@@ -48,7 +48,7 @@ captureScreens('notices', [
     isState: true,
     async show(page, t) {
       await stubResponse(page, '**/notices*', buildPage([]));
-      await showRoute(page, { name: 'Notices' }, t('account.notices.empty'));
+      await showRoute(page, { name: 'Notices' }, t('account.notices.emptyTitle'));
     },
   },
   {

@@ -20,6 +20,7 @@ export function useNicknameField() {
   return {
     inputProps: {
       label: t('account.nickname.label'),
+      placeholder: t('account.nickname.placeholder'),
       hint: t('account.nickname.hint'),
       characterLimit: MAX_NICKNAME_LENGTH,
       autoComplete: 'nickname',

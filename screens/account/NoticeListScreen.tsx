@@ -31,7 +31,12 @@ export default function NoticeListScreen({ navigation }: RootScreenProps<'Notice
             onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
           />
         )}
-        empty={<EmptyStateView icon="volume-2" title={t('account.notices.empty')} />}
+        empty={
+          <EmptyStateView
+            title={t('account.notices.emptyTitle')}
+            message={t('account.notices.emptyMessage')}
+          />
+        }
       />
     </ScreenFrame>
   );
