@@ -18,6 +18,7 @@ from tests.faults.cluster import INSTANCE_COUNT, Cluster
 from tests.faults.http_client import RetryingClient
 from tests.faults.recovery import Recovery
 from tests.faults.workload import Workload
+from tests.support.audit import find_ledger_violations
 from tests.support.database import list_rows
 
 OPERATION_COUNT = int(os.environ.get("FAULT_OPERATIONS", "420"))
@@ -93,7 +94,7 @@ def test_no_money_is_lost_or_made(config, deployment, postgresql_proxy, redis_pr
         retry_count = run_with_faults(cluster, workload, recovery)
         recovery.scan_until(is_deferred_work_done)
 
-    deployment.run_flask_command("audit-ledger")
+    assert find_ledger_violations() == {}
     check_acknowledged_operations(workload)
     applied_amounts = {
         payment.id: payment.amount for payment in list_rows(Payment, status=PaymentStatus.APPLIED)
