@@ -101,6 +101,5 @@ module.exports = ({ projectRoot }) => ({
       },
     ],
   ],
-  experiments: { reactCompiler: true },
   extra: { apiUrl, mapboxToken: process.env.HANJAN_MAPBOX_TOKEN ?? '' },
 });

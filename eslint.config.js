@@ -70,7 +70,7 @@ module.exports = defineConfig([
   // Playwright names a fixture's callback `use`, which the rule mistakes for React's hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
-    files: ['**/*.config.js', 'jest.setup.js'],
+    files: ['**/*.config.js', 'createMetroConfig.js', 'jest.setup.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
 ]);
