@@ -16,3 +16,7 @@ jest.mock(
 // Timers of animations would otherwise fire after the test file has ended.
 jest.useFakeTimers();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 3_000 });
+
+// React, Reanimated and the fake timers capture a stack trace per element, worklet and timer.
+// Jest's limit of 100 frames makes that a large share of a test's time.
+Error.stackTraceLimit = 10;
