@@ -1,8 +1,14 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Hills from '@/components/gifts/Hills';
-import { AppText, GradientView, LevelBadge, ProgressBar, TextSpan } from '@/components/shared';
+import {
+  AppText,
+  GradientView,
+  Hills,
+  LevelBadge,
+  ProgressBar,
+  TextSpan,
+} from '@/components/shared';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import { getNextLevel, type Level, LEVEL_TAM_THRESHOLDS } from '@/lib/account/levels';

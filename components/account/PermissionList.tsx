@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { InlineNotice, ListRow } from '@/components/shared';
-
-import LabeledRowGroup from './LabeledRowGroup';
+import { InlineNotice, LabeledRowGroup, ListRow } from '@/components/shared';
 
 const PERMISSION_GROUPS = [
   {

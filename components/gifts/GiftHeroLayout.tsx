@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, BackButton, Confetti, GradientView, HeaderBar } from '@/components/shared';
+import { AppText, BackButton, Confetti, GradientView, HeaderBar, Hills } from '@/components/shared';
 import { FIXED_BOX_FONT_SCALE } from '@/constants/typography';
 import { useBottomOffset } from '@/hooks/shared/useBottomPadding';
 import { useIsShortScreen } from '@/hooks/shared/useIsShortScreen';
 import type { CardDesign } from '@/lib/api/cards';
 
 import GiftCardFace from './GiftCardFace';
-import Hills from './Hills';
 
 interface GiftHeroLayoutProps {
   title: string;

@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
 import ProfilePhotoButton from '@/components/account/ProfilePhotoButton';
-import { ListRow, Screen, ScreenHeader, showSubmitError, useAppForm } from '@/components/shared';
+import {
+  LabeledRowGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  showSubmitError,
+  useAppForm,
+} from '@/components/shared';
 import { useNicknameField } from '@/hooks/account/useNicknameField';
 import { useUpdateProfile } from '@/hooks/account/useProfile';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
 import {
   FieldGroup,
+  LabeledRowGroup,
   ListRow,
   Screen,
   ScreenHeader,

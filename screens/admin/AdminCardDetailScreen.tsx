@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import CardFreezeFooter from '@/components/admin/support/CardFreezeFooter';
 import SupportCardSummary from '@/components/admin/support/SupportCardSummary';
 import CardTransactionRow from '@/components/cards/CardTransactionRow';
-import QueryScreen from '@/components/cards/QueryScreen';
 import {
   EmptyStateView,
   IconButton,
   PagedList,
+  QueryScreen,
   ScreenFrame,
   ScreenHeader,
   SectionHeader,

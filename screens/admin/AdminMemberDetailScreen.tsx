@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
 import FigureTiles from '@/components/admin/FigureTiles';
 import MemberActions from '@/components/admin/support/MemberActions';
 import MemberHistoryLinks from '@/components/admin/support/MemberHistoryLinks';
 import MemberProfileCard from '@/components/admin/support/MemberProfileCard';
 import SupportCardRow from '@/components/admin/support/SupportCardRow';
-import { ListRow, QueryView, Screen, ScreenHeader, Skeleton } from '@/components/shared';
+import {
+  LabeledRowGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+} from '@/components/shared';
 import { STAMPS_PER_COUPON } from '@/constants/rewards';
 import { useMemberDetail } from '@/hooks/admin/useMembers';
 import type { MemberDetail } from '@/lib/api/admin';

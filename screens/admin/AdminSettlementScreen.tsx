@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
 import PeriodField from '@/components/admin/PeriodField';
 import StoreField from '@/components/admin/StoreField';
-import { ListRow, Screen, ScreenHeader, showSubmitError, useAppForm } from '@/components/shared';
+import {
+  LabeledRowGroup,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  showSubmitError,
+  useAppForm,
+} from '@/components/shared';
 import { usePeriodValidators } from '@/hooks/admin/usePeriodValidators';
 import { useExportSettlement } from '@/hooks/admin/useReports';
 import { getPresetPeriod } from '@/lib/admin/periods';

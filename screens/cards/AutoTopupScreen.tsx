@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import AutoTopupFields, { getAutoTopupValues } from '@/components/cards/AutoTopupFields';
 import PaymentMethodGate from '@/components/cards/PaymentMethodGate';
 import PaymentMethodPicker from '@/components/cards/PaymentMethodPicker';
-import QueryScreen from '@/components/cards/QueryScreen';
 import {
   CardThumbnail,
   EmptyStateView,
   FieldGroup,
   InlineNotice,
   NetworkStatusBanner,
+  QueryScreen,
   RowGroup,
   Screen,
   ScreenHeader,

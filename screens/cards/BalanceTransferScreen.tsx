@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import CardBalanceRow from '@/components/cards/CardBalanceRow';
-import QueryScreen from '@/components/cards/QueryScreen';
 import {
   AppText,
   Button,
@@ -11,6 +10,7 @@ import {
   ErrorNotice,
   FieldGroup,
   InlineNotice,
+  QueryScreen,
   RadioRow,
   RowGroup,
   Screen,

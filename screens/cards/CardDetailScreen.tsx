@@ -6,11 +6,11 @@ import CardOverview from '@/components/cards/CardOverview';
 import CardSkeleton from '@/components/cards/CardSkeleton';
 import CardTransactionRow from '@/components/cards/CardTransactionRow';
 import HistoryPeriodPicker from '@/components/cards/HistoryPeriodPicker';
-import QueryScreen from '@/components/cards/QueryScreen';
 import TransactionSheet from '@/components/cards/TransactionSheet';
 import {
   EmptyStateView,
   PagedList,
+  QueryScreen,
   ScreenFrame,
   ScreenHeader,
   SectionHeader,

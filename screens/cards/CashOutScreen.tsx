@@ -5,10 +5,10 @@ import BankAccountFields, { EMPTY_BANK_ACCOUNT } from '@/components/cards/BankAc
 import CardBalanceRow from '@/components/cards/CardBalanceRow';
 import CashOutDialog from '@/components/cards/CashOutDialog';
 import CashOutMeter from '@/components/cards/CashOutMeter';
-import QueryScreen from '@/components/cards/QueryScreen';
 import {
   InlineNotice,
   NetworkStatusBanner,
+  QueryScreen,
   RowGroup,
   Screen,
   ScreenHeader,

@@ -8,12 +8,12 @@ import CardPicker from '@/components/cards/CardPicker';
 import PaymentMethodOptions from '@/components/cards/PaymentMethodOptions';
 import PaymentRefusalSheet from '@/components/cards/PaymentRefusalSheet';
 import PaymentScreen from '@/components/cards/PaymentScreen';
-import QueryScreen from '@/components/cards/QueryScreen';
 import TopupAmountField from '@/components/cards/TopupAmountField';
 import {
   AppText,
   EmptyStateView,
   FieldGroup,
+  QueryScreen,
   RowGroup,
   Screen,
   ScreenHeader,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import QueryScreen from '@/components/cards/QueryScreen';
 import TemplateForm from '@/components/editors/coupons/TemplateForm';
+import { QueryScreen } from '@/components/shared';
 import { useTemplateRecord } from '@/hooks/editors/useTemplateRecords';
 import type { RootScreenProps } from '@/types/navigation';
 

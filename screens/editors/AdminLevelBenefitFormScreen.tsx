@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import QueryScreen from '@/components/cards/QueryScreen';
 import BenefitForm from '@/components/editors/benefits/BenefitForm';
+import { QueryScreen } from '@/components/shared';
 import { useBenefitRecord } from '@/hooks/editors/useBenefitRecords';
 import type { RootScreenProps } from '@/types/navigation';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import QueryScreen from '@/components/cards/QueryScreen';
 import MenuItemForm from '@/components/editors/menu/MenuItemForm';
+import { QueryScreen } from '@/components/shared';
 import { useMenuItemRecord } from '@/hooks/editors/useMenuItemRecords';
 import type { RootScreenProps } from '@/types/navigation';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import QueryScreen from '@/components/cards/QueryScreen';
 import NoticeForm from '@/components/editors/notices/NoticeForm';
+import { QueryScreen } from '@/components/shared';
 import { useNoticeRecord } from '@/hooks/editors/useNoticeRecords';
 import type { RootScreenProps } from '@/types/navigation';
 

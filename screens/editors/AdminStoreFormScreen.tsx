@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import QueryScreen from '@/components/cards/QueryScreen';
 import StoreForm from '@/components/editors/stores/StoreForm';
+import { QueryScreen } from '@/components/shared';
 import { useStoreRecord } from '@/hooks/editors/useStoreRecords';
 import type { RootScreenProps } from '@/types/navigation';
 

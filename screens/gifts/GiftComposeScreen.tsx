@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import CardSkeleton from '@/components/cards/CardSkeleton';
-import QueryScreen from '@/components/cards/QueryScreen';
 import GiftComposer from '@/components/gifts/GiftComposer';
 import GiftSentView from '@/components/gifts/GiftSentView';
+import { QueryScreen } from '@/components/shared';
 import { useErrorMessage } from '@/hooks/app/useErrorMessage';
 import { useCards } from '@/hooks/cards/useCards';
 import { useSendGift } from '@/hooks/gifts/useGifts';

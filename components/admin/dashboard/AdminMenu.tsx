@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
-import { ListRow, Tag } from '@/components/shared';
+import { LabeledRowGroup, ListRow, Tag } from '@/components/shared';
 import type { Dashboard } from '@/lib/api/admin';
 
 const PAYOUT_ROWS = [

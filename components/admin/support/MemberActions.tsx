@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
-import { InlineNotice, ListRow } from '@/components/shared';
+import { InlineNotice, LabeledRowGroup, ListRow } from '@/components/shared';
 import { useCurrentUser } from '@/hooks/app/useCurrentUser';
 import type { MemberDetail } from '@/lib/api/admin';
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import LabeledRowGroup from '@/components/account/LabeledRowGroup';
-import { ListRow } from '@/components/shared';
+import { LabeledRowGroup, ListRow } from '@/components/shared';
 import { useMemberName } from '@/hooks/admin/useMemberName';
 import type { MemberDetail } from '@/lib/api/admin';
 

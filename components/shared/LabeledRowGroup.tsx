@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText, RowGroup } from '@/components/shared';
+import AppText from './AppText';
+import RowGroup from './RowGroup';
 
 interface LabeledRowGroupProps {
   label: string;

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { QueryView, Screen, ScreenHeader, type QueryState } from '@/components/shared';
+import QueryView, { type QueryState } from './QueryView';
+import Screen from './Screen';
+import ScreenHeader from './ScreenHeader';
 
 interface QueryScreenProps<Data> {
   title: string;
