@@ -13,6 +13,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The presets' window has a font scale of 2, which selects the layouts for large text.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+
 // Timers of animations would otherwise fire after the test file has ended.
 jest.useFakeTimers();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 3_000 });

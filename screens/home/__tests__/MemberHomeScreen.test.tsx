@@ -161,7 +161,7 @@ describe('the Pay sheet', () => {
   test('shows the main card before the card list has loaded', async () => {
     await renderHomeWithBarcode({ 'GET /cards': () => new Promise(() => {}) });
     await openPaySheet();
-    expect(within(screen.UNSAFE_getByType(Modal)).getByText(/32,400원/)).toBeOnTheScreen();
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('32,400원')).toBeOnTheScreen();
   });
 
   test('gives way to the receipt when staff charge the card', async () => {
