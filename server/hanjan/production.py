@@ -1,5 +1,6 @@
 """Builds the app from environment variables, with the real gateways."""
 
+import gc
 import logging.config
 import os
 import sys
@@ -41,6 +42,8 @@ def create_production_app() -> Flask:
     proxy_count = settings["trusted_proxy_count"]
     # Flask documents this assignment as the way to add middleware.
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    # A full collection would otherwise stall a worker to visit all the modules, models and schemas.
+    gc.freeze()
     return app
 
 

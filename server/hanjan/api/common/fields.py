@@ -91,7 +91,11 @@ class MediaUrl(fields.String):
         super().__init__(attribute=attribute, allow_none=True, **kwargs)
 
     def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> str | None:
-        return None if value is None else f"/media/{value}"
+        return format_media_url(value)
+
+
+def format_media_url(file_name: str | None) -> str | None:
+    return None if file_name is None else f"/media/{file_name}"
 
 
 def validate_amount_step(amount: int) -> None:

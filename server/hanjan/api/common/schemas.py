@@ -5,7 +5,6 @@ from functools import cache
 from typing import Any, ClassVar
 
 from marshmallow import Schema, fields, post_load, validate
-from sqlalchemy import Row
 
 from hanjan.casing import to_camel_case
 from hanjan.services.queries import PageRequest
@@ -36,10 +35,10 @@ class ResponseSchema(CamelCaseSchema):
         field_obj.required = True
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """marshmallow tries `obj[attr]` first, which raises for each field of a database row."""
-        if isinstance(obj, Row):
-            return getattr(obj, attr)
-        return super().get_attribute(obj, attr, default)
+        """Read a plain attribute directly. marshmallow's general lookup takes several times as long."""
+        if "." in attr or isinstance(obj, dict):
+            return super().get_attribute(obj, attr, default)
+        return getattr(obj, attr, default)
 
 
 class PageQuerySchema(RequestSchema):

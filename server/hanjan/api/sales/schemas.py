@@ -3,7 +3,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate
 
-from hanjan.api.common.fields import Integer, MediaUrl
+from hanjan.api.common.fields import Integer, MediaUrl, format_media_url
 from hanjan.api.common.schemas import RequestSchema, ResponseSchema
 from hanjan.api.menu.fields import OptionSelection
 from hanjan.models.base import JsonObject
@@ -55,8 +55,6 @@ class SaleLines(fields.List[Any]):
     Dumping them field by field would take most of the time of an order list.
     """
 
-    url_field = MediaUrl(attribute="thumbnailName")
-
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(fields.Nested(SaleLineSchema), **kwargs)
 
@@ -64,8 +62,8 @@ class SaleLines(fields.List[Any]):
         return [self.dump_line(line) for line in value]
 
     def dump_line(self, line: JsonObject) -> JsonObject:
-        dumped_line = {**line, "thumbnailUrl": self.url_field.serialize("thumbnailName", line)}
-        del dumped_line["thumbnailName"]
+        dumped_line = line.copy()
+        dumped_line["thumbnailUrl"] = format_media_url(dumped_line.pop("thumbnailName"))
         return dumped_line
 
 
