@@ -258,7 +258,11 @@ def test_repeated_column_is_refused(operator_client):
     assert response.json["code"] == "WORKBOOK_COLUMN_REPEATED"
 
 
-@pytest.mark.parametrize("content", [b"", "매장명,지역".encode(), create_workbook([HEADERS])[:-40]], ids=len)
+@pytest.mark.parametrize(
+    "content",
+    [b"", "매장명,지역".encode(), create_workbook([HEADERS])[:-40]],
+    ids=["empty", "csv", "truncated"],
+)
 def test_file_that_is_no_workbook_is_refused(operator_client, content):
     assert upload_workbook(operator_client, PREVIEW_PATH, content).json["code"] == "WORKBOOK_UNREADABLE"
 
