@@ -7,7 +7,7 @@ from hanjan.api.common.errors import define_error_schema, register_error_handler
 from hanjan.api.common.headers import add_default_headers
 from hanjan.api.common.json_provider import ResponseJsonProvider
 from hanjan.discovery import import_submodules
-from hanjan.extensions import db
+from hanjan.extensions import db, limiter
 
 
 def init_api(app: Flask) -> None:
@@ -26,11 +26,17 @@ def init_api(app: Flask) -> None:
     app.after_request(add_default_headers)
 
 
+@limiter.request_filter
+def is_read_request() -> bool:
+    """No GET route has a rate limit, so the limiter need not look for one."""
+    return request.method == "GET"
+
+
 def skip_transaction_for_reads() -> None:
     """Run GET requests in autocommit mode, so they must not lock rows or write more than one statement.
 
     Each statement has its own snapshot either way. This saves the round trips of BEGIN and ROLLBACK,
     and psycopg discards its prepared statements at every ROLLBACK.
     """
-    if request.method == "GET":
+    if is_read_request():
         db.session(execution_options={"isolation_level": "AUTOCOMMIT"})

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import CursorResult, Executable, Select, select, tuple_
+from sqlalchemy import CursorResult, Executable, Row, Select, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
 from hanjan.models.base import Entity
 
+ColumnRow = Row[*tuple[Any, ...]]
 ItemT = TypeVar("ItemT")
 EntityT = TypeVar("EntityT", bound=Entity)
 

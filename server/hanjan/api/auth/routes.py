@@ -62,8 +62,9 @@ def verify_code(request: SignInRequest) -> Authentication:
 def refresh_access_token() -> Authentication:
     """Renew the session for 30 days and get a new access token."""
     renew_session(get_current_user().session_id)
+    session = get_current_session()
     db.session.commit()
-    return Authentication(get_current_session())
+    return Authentication(session)
 
 
 @blueprint.post("/auth/sign-out")

@@ -28,7 +28,10 @@ def quote_order(request: OrderRequest) -> Quote:
 
     Refuses what placing the order would refuse, except a low balance, which it reports as `shortfall`.
     """
-    return create_quote(get_current_user().id, request)
+    quote = create_quote(get_current_user().id, request)
+    # Nothing was written, but a rollback would discard the connection's prepared statements.
+    db.session.commit()
+    return quote
 
 
 @blueprint.post("/orders")
@@ -71,8 +74,9 @@ def get_order(order_id: UUID) -> OrderDetail:
 def cancel_order(order_id: UUID) -> OrderDetail:
     """Cancel an order that the store has not accepted, and return each source's share."""
     order = member_actions.cancel_order(get_current_user().id, order_id)
+    detail = history.get_order_detail(order)
     db.session.commit()
-    return history.get_order_detail(order)
+    return detail
 
 
 @blueprint.post("/orders/<uuid:order_id>/arrival")
@@ -81,5 +85,6 @@ def cancel_order(order_id: UUID) -> OrderDetail:
 def report_arrival(order_id: UUID) -> OrderDetail:
     """Flag a drive-through order on the board as arrived."""
     order = member_actions.report_arrival(get_current_user().id, order_id)
+    detail = history.get_order_detail(order)
     db.session.commit()
-    return history.get_order_detail(order)
+    return detail

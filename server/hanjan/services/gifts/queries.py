@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import ColumnElement, and_, exists, select
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
@@ -17,16 +17,6 @@ from hanjan.services.gifts.claim_codes import require_claim_code_format
 from hanjan.services.queries import Page, PageRequest, fetch_page
 
 MAX_WAITING_GIFT_COUNT = 10
-# Takes `user_id` and `phone`. A member with no phone matches nothing.
-IS_WAITING_FOR_USER = and_(
-    Gift.recipient_phone == bindparam("phone"),
-    Gift.sender_id != bindparam("user_id"),
-    Gift.status == GiftStatus.SENT,
-    Gift.expires_at > CURRENT_TIME,
-)
-WAITING_GIFTS_QUERY = (
-    select(Gift).where(IS_WAITING_FOR_USER).order_by(Gift.id.desc()).limit(MAX_WAITING_GIFT_COUNT)
-)
 
 
 class GiftViewer(StrEnum):
@@ -83,14 +73,26 @@ def fetch_sent_gifts(user_id: UUID, page: PageRequest) -> Page[Gift]:
     return fetch_page(select(Gift).where(Gift.sender_id == user_id), page)
 
 
+def match_waiting_gifts(user: User | type[User]) -> ColumnElement[bool]:
+    """`user` is a member, or the model for a correlated subquery. One with no phone matches nothing."""
+    return and_(
+        Gift.recipient_phone.is_not(None),
+        Gift.recipient_phone == user.phone,
+        Gift.sender_id != user.id,
+        Gift.status == GiftStatus.SENT,
+        Gift.expires_at > CURRENT_TIME,
+    )
+
+
 def fetch_received_gifts(user: User, page: PageRequest) -> Page[Gift]:
-    query = select(Gift).where((Gift.recipient_id == user.id) | IS_WAITING_FOR_USER)
-    return fetch_page(query.params(user_id=user.id, phone=user.phone), page)
+    query = select(Gift).where((Gift.recipient_id == user.id) | match_waiting_gifts(user))
+    return fetch_page(query, page)
 
 
 def list_waiting_gifts(user: User) -> Sequence[Gift]:
     """Return the newest gifts that `user` can claim."""
-    return db.session.scalars(WAITING_GIFTS_QUERY, {"user_id": user.id, "phone": user.phone}).all()
+    query = select(Gift).where(match_waiting_gifts(user)).order_by(Gift.id.desc())
+    return db.session.scalars(query.limit(MAX_WAITING_GIFT_COUNT)).all()
 
 
 def has_unclaimed_sent_gifts(user_id: UUID) -> bool:

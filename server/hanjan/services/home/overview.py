@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import defer
+from sqlalchemy import bindparam, exists, func, select
 
 from hanjan.extensions import db
 from hanjan.models.accounts import User
@@ -15,9 +14,10 @@ from hanjan.models.gifts import Gift
 from hanjan.models.menu import MenuItem
 from hanjan.models.notices import Notice
 from hanjan.models.notifications import Notification
-from hanjan.services.gifts.queries import list_waiting_gifts
+from hanjan.services.gifts.queries import list_waiting_gifts, match_waiting_gifts
 from hanjan.services.notices.reading import list_featured_notices
 from hanjan.services.orders.history import OrderSummary, list_current_orders
+from hanjan.services.queries import ColumnRow, execute_core
 from hanjan.services.rewards.coupons import match_active_coupons
 
 MAX_RECOMMENDATION_COUNT = 6
@@ -29,16 +29,17 @@ ACCOUNT_QUERY = (
         select(func.count())
         .where(Notification.user_id == User.id, Notification.read_at.is_(None))
         .scalar_subquery(),
+        exists().where(match_waiting_gifts(User)),
     )
     .outerjoin_from(User, Card, (Card.owner_id == User.id) & Card.is_main)
     .where(User.id == bindparam("user_id"))
 )
 RECOMMENDATIONS_QUERY = (
-    select(MenuItem)
+    select(MenuItem.id, MenuItem.name, MenuItem.name_en, MenuItem.price, MenuItem.badge, MenuItem.tint)
+    .add_columns(MenuItem.image_name)
     .where(MenuItem.badge.is_not(None), MenuItem.archived_at.is_(None))
     .order_by(MenuItem.sort_order, MenuItem.id)
     .limit(MAX_RECOMMENDATION_COUNT)
-    .options(defer(MenuItem.options))
 )
 
 
@@ -52,11 +53,11 @@ class HomeOverview:
     last_order: OrderSummary | None
     waiting_gifts: Sequence[Gift]
     featured_notices: Sequence[Notice]
-    recommendations: Sequence[MenuItem]
+    recommendations: Sequence[ColumnRow]
 
 
 def get_home_overview(user_id: UUID) -> HomeOverview:
-    user, main_card, coupon_count, unread_count = db.session.execute(
+    user, main_card, coupon_count, unread_count, has_waiting_gift = db.session.execute(
         ACCOUNT_QUERY, {"user_id": user_id}
     ).one()
     orders = list_current_orders(user.id)
@@ -67,7 +68,7 @@ def get_home_overview(user_id: UUID) -> HomeOverview:
         unread_notification_count=unread_count,
         open_orders=[order for order in orders if order.closed_at is None],
         last_order=next((order for order in orders if order.closed_at is not None), None),
-        waiting_gifts=list_waiting_gifts(user),
+        waiting_gifts=list_waiting_gifts(user) if has_waiting_gift else [],
         featured_notices=list_featured_notices(),
-        recommendations=db.session.scalars(RECOMMENDATIONS_QUERY).all(),
+        recommendations=execute_core(RECOMMENDATIONS_QUERY).all(),
     )

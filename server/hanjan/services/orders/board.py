@@ -92,4 +92,7 @@ def _lock_store_order(actor_id: UUID, store_id: UUID, order_id: UUID) -> Order:
     if order.store_id != store_id:
         raise NotFoundError(Order.__name__)
     require_other_user(actor_id, order.user_id)
-    return lock_sale(Order, order_id)
+    order = lock_sale(Order, order_id)
+    # The response names the member. Loading it after the commit would take another transaction.
+    order.user = get_row(User, order.user_id)
+    return order

@@ -3,10 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Row, bindparam, exists, select, union_all
+from sqlalchemy import Executable, bindparam, exists, select, union_all
 
 from hanjan.errors.common import NotFoundError
 from hanjan.extensions import db
@@ -16,10 +15,10 @@ from hanjan.models.orders import FINISHED_STATUSES, Order
 from hanjan.models.payments import Payment
 from hanjan.models.stores import Store
 from hanjan.services.orders.queue import QueueEstimate, estimate_placed_order
-from hanjan.services.queries import Page, PageRequest, create_page, execute_core, get_row
+from hanjan.services.queries import ColumnRow, Page, PageRequest, create_page, execute_core, get_row
 
 # Lists read less than half of an order's columns, as plain rows, which load faster than models.
-OrderSummary = Row[*tuple[Any, ...]]
+OrderSummary = ColumnRow
 SUMMARY_QUERY = select(
     *(Order.id, Order.created_at, Order.closed_at, Order.refunded_at, Order.status, Order.pickup_no),
     *(Order.store_id, Order.store_name, Order.items, (Order.subtotal - Order.discount).label("total")),
