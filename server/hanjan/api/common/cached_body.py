@@ -1,17 +1,36 @@
 """Serialized JSON bodies that a process keeps between requests."""
 
 import hashlib
+from collections.abc import Callable, Hashable
 from dataclasses import dataclass
+from functools import lru_cache
 from http import HTTPStatus
+from threading import Lock
+from typing import TypeVar
 
 import orjson
 from flask import Response, request
+
+VersionT = TypeVar("VersionT", bound=Hashable)
+ValueT = TypeVar("ValueT")
 
 
 @dataclass(frozen=True)
 class CachedBody:
     content: bytes
     etag: str
+
+
+def cache_latest_version(build_value: Callable[[VersionT], ValueT]) -> Callable[[VersionT], ValueT]:
+    """An edit makes many phones refetch at once. They wait for one rebuild, instead of each running it."""
+    lock = Lock()
+    build_once = lru_cache(maxsize=1)(build_value)
+
+    def get_value(version: VersionT) -> ValueT:
+        with lock:
+            return build_once(version)
+
+    return get_value
 
 
 def serialize_body(body: object) -> CachedBody:

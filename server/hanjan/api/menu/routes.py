@@ -1,11 +1,15 @@
-from functools import lru_cache
 from http import HTTPStatus
 
 from flask import Response
 
 from hanjan.api.common.access import allow_anonymous
 from hanjan.api.common.blueprint import Blueprint
-from hanjan.api.common.cached_body import CachedBody, create_conditional_response, serialize_body
+from hanjan.api.common.cached_body import (
+    CachedBody,
+    cache_latest_version,
+    create_conditional_response,
+    serialize_body,
+)
 from hanjan.api.menu.schemas import MenuItemDetailsSchema, MenuQuerySchema, MenuSchema
 from hanjan.models.base import JsonObject
 from hanjan.services.menu.queries import (
@@ -30,19 +34,19 @@ def get_menu(include_sold_out: bool) -> Response:
     return create_conditional_response(body)
 
 
-@lru_cache(maxsize=1)
+@cache_latest_version
 def dump_menu_items(_items_version: int) -> list[JsonObject]:
     schema = MenuItemDetailsSchema()
     return [schema.dump(item) for item in list_menu_items()]
 
 
-@lru_cache(maxsize=1)
+@cache_latest_version
 def serialize_menu(items_version: int) -> CachedBody:
     items = [item | {"soldOutStoreIds": ()} for item in dump_menu_items(items_version)]
     return serialize_body({"items": items})
 
 
-@lru_cache(maxsize=1)
+@cache_latest_version
 def serialize_menu_with_sold_out(version: MenuVersion) -> CachedBody:
     store_ids = group_sold_out_store_ids()
     items = [

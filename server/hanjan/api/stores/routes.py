@@ -1,4 +1,3 @@
-from functools import lru_cache
 from http import HTTPStatus
 from uuid import UUID
 
@@ -6,7 +5,12 @@ from flask import Response
 
 from hanjan.api.common.access import allow_anonymous
 from hanjan.api.common.blueprint import Blueprint
-from hanjan.api.common.cached_body import CachedBody, create_conditional_response, serialize_body
+from hanjan.api.common.cached_body import (
+    CachedBody,
+    cache_latest_version,
+    create_conditional_response,
+    serialize_body,
+)
 from hanjan.api.stores.schemas import StoreListQuerySchema, StoreListSchema, StoreSchema, StoreStateSchema
 from hanjan.models.base import JsonObject
 from hanjan.services.stores.distance import calculate_distance_m
@@ -39,12 +43,12 @@ def get_store(store_id: UUID) -> StoreState:
     return get_store_state(store_id)
 
 
-@lru_cache(maxsize=1)
+@cache_latest_version
 def dump_stores(_version: int) -> list[JsonObject]:
     schema = StoreSchema()
     return [schema.dump(store) for store in list_active_stores()]
 
 
-@lru_cache(maxsize=1)
+@cache_latest_version
 def serialize_stores(version: int) -> CachedBody:
     return serialize_body({"items": dump_stores(version)})
