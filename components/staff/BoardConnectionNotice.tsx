@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, InlineNotice } from '@/components/shared';
-import { useIsOnline, useIsPushConnected } from '@/hooks/app/useConnection';
+import { useIsOnline } from '@/hooks/app/useConnection';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import { useBoardOrders } from '@/hooks/staff/useBoardOrders';
+import { useIsPushDelayed } from '@/hooks/staff/useIsPushDelayed';
 
 /** Says why the board may be missing orders. */
 export default function BoardConnectionNotice() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isOnline = useIsOnline();
-  const isPushConnected = useIsPushConnected();
+  const isPushDelayed = useIsPushDelayed();
   const { dataUpdatedAt, error, refetch } = useBoardOrders();
 
   // Before the first load, the list draws the loading, offline and error states.
@@ -26,7 +27,7 @@ export default function BoardConnectionNotice() {
     );
   }
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
-  if (isPushConnected) return null;
+  if (!isPushDelayed) return null;
   return (
     <InlineNotice
       tone="reward"
