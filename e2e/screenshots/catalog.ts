@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 
 import { createMember } from '../support/accounts';
 import { changeSettings, type OpenAppOptions } from '../support/app';
-import { waitForText } from '../support/captures';
+import { captureLongText, captureServerError, waitForText } from '../support/captures';
 import {
   findMenuItemId,
   LOCATION_DENIED,
@@ -14,7 +14,6 @@ import {
 } from '../support/catalog';
 import { LONG_ADDRESS } from '../support/longText';
 import { captureScreens } from '../support/screenshots';
-import { captureLongText, captureServerError } from '../support/stateCaptures';
 import { stubResponse } from '../support/stubs';
 
 async function openMode(page: Page, label: string, options?: OpenAppOptions) {

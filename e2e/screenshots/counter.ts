@@ -7,7 +7,7 @@ import { buyCard, createMember, postDevRoute, signInAs } from '../support/accoun
 import { changeSettings } from '../support/app';
 import { enterSaleAmount, openCounter, requestBarcode, typeBarcode } from '../support/counter';
 import { captureScreens } from '../support/screenshots';
-import { captureLongText, captureServerError } from '../support/stateCaptures';
+import { captureLongText, captureServerError } from '../support/captures';
 import { stubResponse } from '../support/stubs';
 
 async function createBarcode(balance = 32_000): Promise<string> {

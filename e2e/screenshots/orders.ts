@@ -18,7 +18,7 @@ import {
   placeOrder,
 } from '../support/orders';
 import { captureScreens } from '../support/screenshots';
-import { captureLongText, captureServerError } from '../support/stateCaptures';
+import { captureLongText, captureServerError } from '../support/captures';
 
 const QUANTITIES = { 'Caffè latte': 2, 'Salt bread': 1 };
 const FAR_STORE_NAME = '강남대로점';

@@ -6,7 +6,7 @@ import { changeSettings, openApp } from '../support/app';
 import { LONG_ADDRESS, LONG_NOTE } from '../support/longText';
 import { advanceOrder, DELIVERY_ADDRESS, placeOrder } from '../support/orders';
 import { captureScreens } from '../support/screenshots';
-import { captureLongText, captureServerError } from '../support/stateCaptures';
+import { captureLongText, captureServerError } from '../support/captures';
 import { stubResponse } from '../support/stubs';
 
 /** A new pickup, a delivery being made and a drive-through car that has arrived. */

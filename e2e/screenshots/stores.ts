@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createMember } from '../support/accounts';
-import { waitForText } from '../support/captures';
+import { captureLongText, captureServerError, waitForText } from '../support/captures';
 import { findStoreId, LOCATION_DENIED, openOrderTab, STAFF_STORE_NAME } from '../support/catalog';
 import { captureScreens } from '../support/screenshots';
-import { captureLongText, captureServerError } from '../support/stateCaptures';
 
 async function openStore(page: Page, name: string) {
   const account = await createMember();

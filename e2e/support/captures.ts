@@ -4,8 +4,9 @@ import type { StackRoute } from '@/testing/routes';
 
 import { signInAs } from './accounts';
 import { openApp } from './app';
+import { stubLongText } from './longText';
 import type { ScreenCapture } from './screenshots';
-import { stubServerError } from './stubs';
+import { ANY_PATH, stubServerError } from './stubs';
 
 type AccountName = Parameters<typeof signInAs>[0];
 
@@ -18,15 +19,9 @@ export function captureError(
   accountName: AccountName,
   route: StackRoute,
 ): ScreenCapture {
-  return {
-    name: `${name}-error`,
-    isState: true,
-    async show(page, t) {
-      await stubServerError(page);
-      await openApp(page, { account: await signInAs(accountName), routes: [route] });
-      await waitForText(page, t('apiErrors.INTERNAL_ERROR'));
-    },
-  };
+  return captureServerError(name, ANY_PATH, async (page) =>
+    openApp(page, { account: await signInAs(accountName), routes: [route] }),
+  );
 }
 
 export function captureOffline(name: string, route: StackRoute): ScreenCapture {
@@ -37,6 +32,35 @@ export function captureOffline(name: string, route: StackRoute): ScreenCapture {
       const account = await signInAs('member');
       await openApp(page, { account, routes: [route], settings: { connection: 'offline' } });
       await waitForText(page, t('common.offline.title'));
+    },
+  };
+}
+
+/** The error state of the screen that `open` shows, when the requests to `pathPattern` fail. */
+export function captureServerError(
+  name: string,
+  pathPattern: RegExp,
+  open: ScreenCapture['show'],
+): ScreenCapture {
+  return {
+    name: `${name}-error`,
+    isState: true,
+    async show(page, t) {
+      await stubServerError(page, pathPattern);
+      await open(page, t);
+      await waitForText(page, t('apiErrors.INTERNAL_ERROR'));
+    },
+  };
+}
+
+/** The screen that `open` shows, with long names. */
+export function captureLongText(name: string, open: ScreenCapture['show']): ScreenCapture {
+  return {
+    name: `${name}-long-text`,
+    isState: true,
+    async show(page, t) {
+      await stubLongText(page);
+      await open(page, t);
     },
   };
 }
