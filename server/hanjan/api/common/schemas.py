@@ -38,7 +38,7 @@ class ResponseSchema(CamelCaseSchema):
         field_obj.required = True
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
-        """Pass a database row's plain columns to orjson as they are, which halves the cost of a list."""
+        """Pass a database row's plain columns to orjson as they are, without a call per field."""
         if not isinstance(obj, Row):
             return super().dump(obj, many=many)
         return {
