@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/shared';
 import { AUDIT_RESOURCE_STYLES } from '@/constants/auditResources';
 import { useAuditText } from '@/hooks/admin/useAuditText';
-import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { ChangeText } from '@/lib/admin/auditText';
 import type { AuditEntry } from '@/lib/api/admin';
@@ -23,7 +23,7 @@ export default function AuditEntryRow({
 }) {
   const { formatDateTime } = useFormatters();
   const { sentence, actorName, changes } = useAuditText(entry);
-  const hasRoomForIcon = useHasRoomForRowIcon();
+  const hasRoomForIcon = !useIsCompactLayout();
   const style = AUDIT_RESOURCE_STYLES.find(({ resource }) =>
     entry.action.startsWith(`${resource}.`),
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, Button, ListRow, ProgressBar, SurfaceCard, Tag } from '@/components/shared';
 import { useCouponEventText } from '@/hooks/admin/useCouponEventText';
-import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import { useFormatters } from '@/hooks/shared/useFormatters';
 import type { CouponEvent } from '@/lib/api/admin';
 
@@ -19,7 +19,7 @@ export default function CouponEventCard({
   const { t } = useTranslation();
   const { formatDateTime, getLocalizedText } = useFormatters();
   const { describeAudience, describeBenefit } = useCouponEventText();
-  const hasRoomForIcon = useHasRoomForRowIcon();
+  const hasRoomForIcon = !useIsCompactLayout();
   const { status, issuedCount, recipientCount } = event;
   const progressText =
     status === 'completed'

@@ -1,5 +1,5 @@
 import { Avatar, ListRow } from '@/components/shared';
-import { useHasRoomForRowIcon } from '@/hooks/admin/useHasRoomForRowIcon';
+import { useIsCompactLayout } from '@/hooks/shared/useIsCompactLayout';
 import { useMemberName } from '@/hooks/admin/useMemberName';
 import type { Schema } from '@/lib/api/types';
 import { formatPhoneNumber } from '@/lib/format';
@@ -14,7 +14,7 @@ interface MemberRowProps {
 
 export default function MemberRow({ user, storeName, onPress }: MemberRowProps) {
   const name = useMemberName()(user.nickname);
-  const hasRoomForIcon = useHasRoomForRowIcon();
+  const hasRoomForIcon = !useIsCompactLayout();
   const contact = user.phone ? formatPhoneNumber(user.phone) : user.email;
   return (
     <ListRow
